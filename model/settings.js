@@ -1,5 +1,6 @@
 /**
  * @typedef {object} Settings
+ * @property {number} id Always 1: there is one record.
  * @property {boolean} hapticsOn
  * @property {?number} retentionDays Null keeps automatic backups forever.
  * @property {?number} startPadId Null starts on `lastActivePadId`.
@@ -14,6 +15,7 @@
  */
 
 export const DEFAULT_SETTINGS = {
+    id: 1,
     hapticsOn: true,
     retentionDays: 30,
     startPadId: 1,
