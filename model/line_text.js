@@ -6,8 +6,10 @@ export const LINE_BREAK_PATTERN = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 // iOS truncates bound SQL text at NUL, and inserts U+FFFC as a placeholder during dictation.
 const UNSTORABLE_PATTERN = /[\0\uFFFC]/g;
 
-// A combining mark (variation selectors and the keycap are marks), a skin tone, a tag or a ZWJ.
-const LEADING_EXTENDER_PATTERN = /^(?:\p{M}|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}]|\u200D)/u;
+// A combining mark (variation selectors and the keycap are marks), a skin tone, a tag, a ZWJ, or
+// the vowel or final consonant of a decomposed Hangul syllable.
+const LEADING_EXTENDER_PATTERN =
+    /^(?:\p{M}|\p{Emoji_Modifier}|[\u{E0020}-\u{E007F}]|\u200D|[\u1160-\u11FF])/u;
 const LEADING_JOINED_EMOJI_PATTERN = /^\u200D\p{Extended_Pictographic}/u;
 
 export function sanitizeLineText(text) {
@@ -34,7 +36,7 @@ function isInsideFlagEmoji(text, index) {
     return precedingCount % 2 === 1;
 }
 
-// Hermes has no Intl.Segmenter. These are the rules of UAX #29 for emoji and combining marks.
+// Hermes has no Intl.Segmenter. This is the part of UAX #29 for emoji, marks and Hangul.
 function isInsideGrapheme(text, index) {
     return (
         isInsideSurrogatePair(text, index) ||
