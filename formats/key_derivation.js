@@ -1,5 +1,3 @@
-import { PBKDF2, SHA256Algo, WordArray } from 'crypto-es';
-
 import { encodeUtf8 } from './utf8';
 
 const KEY_LENGTH = 32;
@@ -7,6 +5,8 @@ const BYTES_PER_WORD = 4;
 
 /** @type {Pbkdf2} */
 async function computePbkdf2InJavaScript({ password, salt, iterations, keyLength }) {
+    // crypto-es builds its cipher tables when it loads, so a static import would delay each launch.
+    const { PBKDF2, SHA256Algo, WordArray } = require('crypto-es');
     const wordCount = keyLength / BYTES_PER_WORD;
     const { words } = PBKDF2(WordArray.create(password), WordArray.create(salt), {
         hasher: SHA256Algo,
