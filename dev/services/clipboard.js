@@ -1,0 +1,3 @@
+export function createBrowserClipboard() {
+    return { writeText: (text) => navigator.clipboard.writeText(text) };
+}

@@ -1,0 +1,9 @@
+import { previewStore } from '../preview_store';
+
+export function createRecordingHaptics() {
+    return {
+        async playImpact(strength) {
+            previewStore.setState(({ haptics }) => ({ haptics: [...haptics, strength] }));
+        },
+    };
+}

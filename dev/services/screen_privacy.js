@@ -1,0 +1,9 @@
+import { previewStore } from '../preview_store';
+
+export function createRecordingScreenPrivacy() {
+    return {
+        async setEnabled(isEnabled) {
+            previewStore.setState({ isScreenPrivacyEnabled: isEnabled });
+        },
+    };
+}
