@@ -36,10 +36,18 @@ export function amendHistoryEntry(history, forwardOp) {
     return entry;
 }
 
-/** Moves the top entry of `sourceStack` to the other stack, and returns the operation to apply. */
+/** The operation that the next undo or redo applies, or undefined if `stack` is empty. */
+export function peekHistoryOperation(history, stack) {
+    const entry = history[stack].at(-1);
+    return stack === 'undo' ? entry?.inverseOp : entry?.forwardOp;
+}
+
+/** Moves the top entry of `sourceStack` to the other stack. */
 export function transferHistoryEntry(history, sourceStack) {
-    const isUndo = sourceStack === 'undo';
-    const entry = { ...history[sourceStack].pop(), stack: isUndo ? 'redo' : 'undo' };
+    const entry = {
+        ...history[sourceStack].pop(),
+        stack: sourceStack === 'undo' ? 'redo' : 'undo',
+    };
     history[entry.stack].push(entry);
-    return { entry, operation: isUndo ? entry.inverseOp : entry.forwardOp };
+    return entry;
 }

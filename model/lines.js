@@ -38,6 +38,17 @@ export function isLineChecked(line) {
     return line.hasCheckbox && line.checked;
 }
 
-export function convertLineToDraft({ text, hasCheckbox, checked, flagged, parentId }) {
-    return { text, hasCheckbox, checked, flagged, isSubnote: parentId !== null };
+/** @param {Line[]} lines In reading order. The first becomes a top-level draft. */
+export function convertLinesToDrafts(lines) {
+    return lines.map(({ text, hasCheckbox, checked, flagged, parentId }, index) => ({
+        text,
+        hasCheckbox,
+        checked,
+        flagged,
+        isSubnote: index > 0 && parentId !== null,
+    }));
+}
+
+export function filterPadLines(lines, padId) {
+    return lines.filter((line) => line.padId === padId);
 }

@@ -8,7 +8,7 @@ import { findRowIndex, getLine } from './line_tree';
  * @property {Line[]} inserts
  * @property {string[]} deletes Line ids.
  * @property {object[]} patches A line's `id` with only its changed fields.
- * @property {?Cursor} cursor Where the editor continues after the operation.
+ * @property {?Cursor} cursor Where the editor continues. Set by every operation that patches text.
  *
  * @typedef {{lineId: string, offset: number}} Cursor
  */

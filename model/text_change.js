@@ -62,3 +62,16 @@ function takeCommonItems(firstItems, secondItems) {
     const mismatchIndex = firstItems.findIndex((item, index) => item !== secondItems[index]);
     return mismatchIndex === -1 ? firstItems : firstItems.slice(0, mismatchIndex);
 }
+
+export function createCursorSelection(offset) {
+    return { start: offset, end: offset };
+}
+
+/** The selection after `change`: a cursor at the end of the inserted text. */
+export function getSelectionAfter({ prefix, insertedText }) {
+    return createCursorSelection(prefix.length + insertedText.length);
+}
+
+export function isSameSelection(first, second) {
+    return first.start === second.start && first.end === second.end;
+}

@@ -1,0 +1,35 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+
+import { FONTS } from './typography';
+
+const PAPER_FONTS = configureFonts({ config: { ...FONTS.sans.regular, letterSpacing: 0 } });
+
+/** Translates a `Theme` for the components of react-native-paper. */
+export function createPaperTheme({ colors, isDark, motionDurationMs }) {
+    const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+    const elevationLevels = Object.keys(baseTheme.colors.elevation);
+    return {
+        ...baseTheme,
+        fonts: PAPER_FONTS,
+        animation: { scale: motionDurationMs === 0 ? 0 : 1 },
+        colors: {
+            ...baseTheme.colors,
+            primary: colors.accent,
+            onPrimary: colors.background,
+            background: colors.background,
+            surface: colors.background,
+            onSurface: colors.text,
+            onSurfaceVariant: colors.mutedText,
+            onSurfaceDisabled: colors.disabled,
+            inverseSurface: colors.text,
+            inverseOnSurface: colors.background,
+            outline: colors.border,
+            outlineVariant: colors.divider,
+            error: colors.error,
+            backdrop: colors.backdrop,
+            elevation: Object.fromEntries(
+                elevationLevels.map((level) => [level, colors.background]),
+            ),
+        },
+    };
+}
