@@ -71,6 +71,7 @@ const shippedCodeRules = {
     'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
     'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
     'import/no-nodejs-modules': 'error',
+    'import/named': 'error',
     'no-console': 'error',
     'no-restricted-globals': [
         'error',

@@ -30,8 +30,14 @@ function ensureContrast(color, limitColor, otherColors, minContrast) {
     return limitColor;
 }
 
+/** Mixing in a dark accent greys a pale background, so some saturation is restored. */
+function tintColor(bgColor, accentColor, ratio) {
+    const mixedColor = colord(bgColor).mix(accentColor, ratio);
+    return mixedColor.saturate(mixedColor.toHsl().s / 600).toHex();
+}
+
 function getHeaderColor(bgColor, accentColor, isDark) {
-    if (!isDark) return colord(bgColor).mix(accentColor, 0.1).saturate(0.08).toHex();
+    if (!isDark) return tintColor(bgColor, accentColor, 0.1);
     const isNearBlack = colord(bgColor).toHsl().l < 8;
     return (isNearBlack ? colord(bgColor).lighten(0.1) : colord(bgColor).darken(0.08)).toHex();
 }
@@ -48,8 +54,8 @@ export function createPalette({ accentColor, bgColor }) {
     const createSurface = (color) =>
         ensureContrast(color, isDark ? BLACK : WHITE, [foregroundLimit], TEXT_CONTRAST);
     const header = createSurface(getHeaderColor(bgColor, visibleAccent, isDark));
-    const tint = createSurface(mixColors(bgColor, visibleAccent, 0.18));
-    const highlight = createSurface(mixColors(bgColor, visibleAccent, 0.11));
+    const tint = createSurface(tintColor(bgColor, visibleAccent, 0.18));
+    const highlight = createSurface(tintColor(bgColor, visibleAccent, 0.11));
 
     const createForeground = (color, minContrast = TEXT_CONTRAST) =>
         ensureContrast(color, foregroundLimit, [bgColor, header, tint, highlight], minContrast);

@@ -1,0 +1,24 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import LaunchGate from './pages/launch/launch_gate';
+import Navigator from './pages/navigator';
+import { ServicesContext } from './state/services_context';
+
+/** @param {{services: Services}} props */
+export default function App({ services }) {
+    return (
+        <ServicesContext value={services}>
+            <GestureHandlerRootView>
+                <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                    <KeyboardProvider>
+                        <LaunchGate>
+                            <Navigator />
+                        </LaunchGate>
+                    </KeyboardProvider>
+                </SafeAreaProvider>
+            </GestureHandlerRootView>
+        </ServicesContext>
+    );
+}

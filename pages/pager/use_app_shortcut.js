@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { selectIsContentHidden } from '../../state/app_lock_store';
+import { useNotebook } from '../../state/notebook_context';
+
+/** Opens the pad of an app shortcut with a new line, once the pads are loaded and unlocked. */
+export function useAppShortcut() {
+    const navigation = useNavigation();
+    const notebook = useNotebook();
+    const padId = useStore(notebook, (state) => (state.isFullyLoaded ? state.shortcutPadId : null));
+    const isContentHidden = useStore(notebook.appLock, selectIsContentHidden);
+
+    useEffect(() => {
+        if (padId === null || isContentHidden) return;
+        notebook.setState({ shortcutPadId: null });
+        navigation.popTo('Pager');
+        notebook.activatePad(padId);
+        notebook.getPad(padId).actions.addLine();
+    }, [navigation, notebook, padId, isContentHidden]);
+}
