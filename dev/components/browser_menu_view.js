@@ -1,6 +1,6 @@
 import { Fragment, useRef, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Divider, Menu } from 'react-native-paper';
+import { Divider, Menu, Text } from 'react-native-paper';
 
 import BrowserMenuItem from './browser_menu_item';
 
@@ -8,14 +8,14 @@ const MENU_WIDTH = 240;
 // Paper mirrors a menu around its anchor if it comes closer than this to the window's edge.
 const WINDOW_MARGIN = 8;
 
-/** Expands inline sections in place. Each row keeps the action list that contains it. */
-function createRows(actions) {
+/** Expands inline sections in place. `section` is null for a row outside any section. */
+function createRows(actions, section = null) {
     return actions
         .filter((action) => !action.attributes?.hidden)
         .flatMap((action) =>
             action.displayInline && action.subactions
-                ? createRows(action.subactions)
-                : [{ action, section: actions }],
+                ? createRows(action.subactions, action)
+                : [{ action, section }],
         );
 }
 
@@ -70,6 +70,11 @@ export default function BrowserMenuView({
                 {index > 0 && (
                     <Divider style={isSectionStart ? styles.sectionDivider : styles.divider} />
                 )}
+                {isSectionStart && Boolean(section?.title) && (
+                    <Text variant="bodyMedium" style={styles.sectionTitle}>
+                        {section.title}
+                    </Text>
+                )}
                 <BrowserMenuItem
                     action={action}
                     isFocusable={menu.isFocusable}
@@ -111,5 +116,6 @@ const styles = StyleSheet.create({
         boxShadow: '0 8px 28px rgba(0, 0, 0, 0.22)',
     },
     divider: { height: 1, marginHorizontal: 16 },
+    sectionTitle: { paddingHorizontal: 16, paddingTop: 10, opacity: 0.75 },
     sectionDivider: { height: 6, opacity: 0.6 },
 });
