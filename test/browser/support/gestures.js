@@ -60,7 +60,7 @@ export function dragHorizontally(page, direction, { widthFraction = 0.65, y } = 
 
 /**
  * Scrolls without momentum, down for a positive `distance`. Each stroke covers at most half of the
- * viewport, and Chromium subtracts its touch slop of about 15 pixels from each.
+ * viewport.
  */
 export async function scrollVertically(page, distance) {
     const { width, height } = page.viewportSize();
