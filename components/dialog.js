@@ -71,7 +71,7 @@ export default function Dialog({
 
 const createStyles = ({ colors }) =>
     StyleSheet.create({
-        surface: { alignSelf: 'center', borderRadius: RADIUS.sheet },
+        surface: { alignSelf: 'center', borderRadius: RADIUS.sheet, shadowColor: 'transparent' },
         dialog: { flexGrow: 0, borderRadius: RADIUS.sheet, backgroundColor: colors.background },
         content: { gap: 12, padding: 24, paddingBottom: 20 },
         heading: { gap: 2 },

@@ -6,7 +6,7 @@ import { TOUCH_TARGET } from '../theme/metrics';
 import IconButton from './icon_button';
 
 const DEFAULT_COLUMN_COUNT = 6;
-const MIN_COLUMN_WIDTH = TOUCH_TARGET + 1;
+const MIN_COLUMN_WIDTH = TOUCH_TARGET + 4;
 
 /** The first `count` icons, with the selected one in the last position if it is not among them. */
 function listCollapsedIcons(count, selectedName) {

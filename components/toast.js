@@ -7,18 +7,15 @@ import { useAnnouncement } from './hooks/use_announcement';
 import Icon from './icon';
 import Touchable from './touchable';
 
-const CONFIRMATION_DURATION_MS = 4000;
-
-/** A plain confirmation closes by itself. An error, or a toast with an action, stays. */
-export default function Toast({ message, action, isError, onDismiss }) {
-    const isPersistent = isError || Boolean(action);
+/** Has a close button only with `onDismiss`. */
+export default function Toast({ message, action, onDismiss }) {
     useAnnouncement(message);
     return (
         <Snackbar
             visible
             elevation={0}
             accessibilityLiveRegion="none"
-            duration={isPersistent ? Infinity : CONFIRMATION_DURATION_MS}
+            duration={Infinity}
             onDismiss={onDismiss}
             wrapperStyle={styles.wrapper}
             style={styles.toast}
@@ -40,7 +37,7 @@ export default function Toast({ message, action, isError, onDismiss }) {
                         </AppText>
                     </Touchable>
                 )}
-                {isPersistent && onDismiss && (
+                {onDismiss && (
                     <Touchable aria-label="Dismiss" onPress={onDismiss} style={styles.button}>
                         <Icon name="close" color="background" />
                     </Touchable>

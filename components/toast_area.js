@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { getErrorMessage } from '../state/error_messages';
 import { useNotebook } from '../state/notebook_context';
+import { isPersistentToast } from '../state/toast_store';
 import Toast from './toast';
 
 export default function ToastArea() {
@@ -17,12 +18,17 @@ export default function ToastArea() {
     return (
         <>
             {toast && toast.message !== writeErrorMessage && (
-                <Toast key={toast.message} {...toast} onDismiss={notebook.toast.dismissToast} />
+                <Toast
+                    key={toast.message}
+                    message={toast.message}
+                    action={toast.action}
+                    onDismiss={isPersistentToast(toast) ? notebook.toast.dismissToast : undefined}
+                />
             )}
             {writeErrorMessage && (
                 <Toast
                     message={writeErrorMessage}
-                    isError
+
                     action={{ label: 'Try again', onPress: notebook.writeQueue.flush }}
                 />
             )}

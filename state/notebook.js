@@ -89,6 +89,7 @@ export async function openNotebook(services, noteStore) {
     }
 
     async function close() {
+        notebook.toast.dismissToast();
         await notebook.backups.waitUntilIdle();
         await writeQueue.flush();
         await noteStore.close();

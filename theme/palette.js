@@ -33,7 +33,7 @@ function ensureContrast(color, limitColor, otherColors, minContrast) {
 /** Mixing in a dark accent greys a pale background, so some saturation is restored. */
 function tintColor(bgColor, accentColor, ratio) {
     const mixedColor = colord(bgColor).mix(accentColor, ratio);
-    return mixedColor.saturate(mixedColor.toHsl().s / 600).toHex();
+    return mixedColor.saturate(mixedColor.toHsl().s / 900).toHex();
 }
 
 function getHeaderColor(bgColor, accentColor, isDark) {

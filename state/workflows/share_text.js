@@ -22,5 +22,7 @@ export function sharePadAsText({ services, haptics }, pad) {
     haptics.playLight();
     const drafts = convertLinesToDrafts(listLines(pad.getState().tree));
     const text = formatTextLines(drafts);
-    return text.length <= MAX_SHARED_TEXT_LENGTH ? services.sharing.shareText(text) : services.sharing.shareFile('tercet-pad.md', text);
+    return text.length <= MAX_SHARED_TEXT_LENGTH
+        ? services.sharing.shareText(text)
+        : services.sharing.shareFile('tercet-pad.md', text);
 }

@@ -1,3 +1,11 @@
+import '@shopify/flash-list/jestSetup';
+
 jest.mock('react-native-keyboard-controller', () =>
     require('react-native-keyboard-controller/jest'),
 );
+jest.mock(
+    'react-native-safe-area-context',
+    () => require('react-native-safe-area-context/jest/mock').default,
+);
+// The stack navigator imports InteractionManager, whose deprecation notice would print in each suite.
+jest.mock('react-native/Libraries/Utilities/warnOnce');

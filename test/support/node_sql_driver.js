@@ -1,0 +1,19 @@
+import path from 'node:path';
+
+import { Database } from '@signalapp/sqlcipher';
+
+/** The `SqlDriver` service on real SQLCipher. */
+export function createNodeSqlDriver(documentDirectory) {
+    const resolvePath = (relativePath) => path.join(documentDirectory, relativePath);
+
+    async function openConnection(relativePath) {
+        const database = new Database(resolvePath(relativePath), { cacheStatements: true });
+        return {
+            execute: async (sql) => database.exec(sql),
+            query: async (sql, parameters = []) => database.prepare(sql).all(parameters),
+            close: async () => database.close(),
+        };
+    }
+
+    return { openConnection, resolvePath };
+}
