@@ -7,7 +7,7 @@ import { deriveKey } from './key_derivation';
 export const KDF_NAME = 'pbkdf2-sha256';
 export const MIN_ITERATIONS = 100_000;
 export const MAX_ITERATIONS = 5_000_000;
-const EXPORT_ITERATIONS = 600_000;
+export const EXPORT_ITERATIONS = 600_000;
 
 /** Lengths in bytes. */
 export const SALT_LENGTH = 16;
