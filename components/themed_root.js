@@ -5,7 +5,7 @@ import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
 import { useServices } from '../state/services_context';
 import { createPaperTheme } from '../theme/paper_theme';
-import { ThemeContext } from '../theme/use_theme';
+import { RootThemeContext } from '../theme/use_theme';
 
 /** Applies `theme` to the app's components, to Paper's and to the system's, and ends the splash. */
 export default function ThemedRoot({ theme, children }) {
@@ -22,12 +22,12 @@ export default function ThemedRoot({ theme, children }) {
     }, [systemUi]);
 
     return (
-        <ThemeContext value={theme}>
+        <RootThemeContext value={theme}>
             <PaperThemeProvider theme={paperTheme}>
                 <StatusBar style={theme.isDark ? 'light' : 'dark'} />
                 <View style={[styles.root, { backgroundColor }]}>{children}</View>
             </PaperThemeProvider>
-        </ThemeContext>
+        </RootThemeContext>
     );
 }
 

@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { MOTION_DURATION_MS } from './metrics';
@@ -18,11 +18,18 @@ import { useReduceMotion } from './use_reduce_motion';
  * @property {number} motionDurationMs 0 under Reduce Motion.
  */
 
+/** The theme of the active pad. */
+export const RootThemeContext = createContext(null);
+
+/**
+ * Overrides the root theme for a subtree. It is a separate context because React renders every
+ * consumer of a changed context, even below a nearer provider whose value has not changed.
+ */
 export const ThemeContext = createContext(null);
 
 /** @returns {Theme} */
 export function useTheme() {
-    return useContext(ThemeContext);
+    return use(ThemeContext) ?? use(RootThemeContext);
 }
 
 /** @returns {Theme} The theme for a pad's appearance under the user's reading settings. */

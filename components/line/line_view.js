@@ -33,13 +33,16 @@ export default function LineView({
     const TextContainer = textButtonProps ? Touchable : View;
 
     return (
-        <View style={[styles.row, isEditing && styles.tinted, { paddingLeft: getRowIndent(line) }]}>
+        <View
+            testID={isHighlighted ? 'highlighted-line' : 'line'}
+            style={[styles.row, isEditing && styles.tinted, { paddingLeft: getRowIndent(line) }]}
+        >
             <Animated.View
                 style={[StyleSheet.absoluteFill, styles.tinted, { opacity: highlightOpacity }]}
             />
             <RowPattern />
             {line.parentId !== null && <View style={styles.subnoteGuide} />}
-            {isMarked && <View testID="line-marker" style={styles.marker} />}
+            {isMarked && <View style={styles.marker} />}
             {line.hasCheckbox && (
                 <LineCheckbox line={line} label={label} onPress={onToggleChecked} />
             )}

@@ -4,3 +4,8 @@ for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
         this.setSelectionRange(start, end);
     };
 }
+
+// A browser scrolls every ancestor to a focused element, even the pager, which a phone does not.
+HTMLTextAreaElement.prototype.focus = function focus() {
+    HTMLElement.prototype.focus.call(this, { preventScroll: true });
+};

@@ -46,9 +46,11 @@ export function createBackspaceDetector(clock, onBackspaceAtStart) {
         }
     }
 
-    function recordTextChange() {
+    /** An insertion comes from the next key, so it does not disprove a pending Backspace. */
+    function recordTextChange({ isInsertion }) {
+        if (isInsertion) confirmPendingBackspace();
+        else cancelPendingBackspace();
         pairEvent('change');
-        cancelPendingBackspace();
     }
 
     return { recordKeyPress, recordTextChange, confirmPendingBackspace };

@@ -40,7 +40,7 @@ export function createEditorStore({ padStore, edits }, { haptics }) {
         const previous = getState();
         const { text } = padStore.getLine(lineId);
         if (previous.lineId !== null && previous.text !== text) {
-            staleInputTracker.setStaleInput({ ...previous, isContinuation });
+            staleInputTracker.addStaleInput({ ...previous, isContinuation });
         }
         if (previous.lineId !== lineId) edits.closeTypingGroup();
         const selection = { start: Math.min(start, text.length), end: Math.min(end, text.length) };
@@ -77,7 +77,7 @@ export function createEditorStore({ padStore, edits }, { haptics }) {
     /** Also unbinds the input, so that text still in transit cannot overwrite restored lines. */
     function resetEditor() {
         closeEditor();
-        staleInputTracker.setStaleInput(null);
+        staleInputTracker.setStaleInputs([]);
         setState({ lineId: null, text: '' });
     }
 

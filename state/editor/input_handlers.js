@@ -83,25 +83,26 @@ export function createInputHandlers({ padStore, edits, editor }, { services, hap
     }
 
     function handleTextChange(text) {
-        const input = editor.getState();
-        if (input.lineId === null || text === input.text) return;
-        backspaceDetector.recordTextChange();
+        const { lineId, text: previousText } = editor.getState();
+        if (lineId === null || text === previousText) return;
+        backspaceDetector.recordTextChange({ isInsertion: text.length > previousText.length });
 
-        const change = findTextChange(input.text, input.selection, text);
-        const staleMatch = staleInputTracker.matchText(text, change);
-        if (staleMatch) {
-            applyStaleChange(staleMatch.staleInput, staleMatch.change);
-            const selection = getSelectionAfter(staleMatch.change);
-            staleInputTracker.setStaleInput({ ...staleMatch.staleInput, text, selection });
-            staleInputTracker.startExpiry();
-        } else {
+        const currentInput = editor.getState();
+        const { input, change } = staleInputTracker.resolveTextChange(currentInput, text);
+        if (input === currentInput) {
             applyNativeChange(text, change);
+        } else {
+            applyStaleChange(input, change);
+            staleInputTracker.setStaleInputs([
+                { ...input, text, selection: getSelectionAfter(change) },
+            ]);
+            staleInputTracker.startExpiry();
         }
     }
 
     function handleSelectionChange(selection) {
         const input = editor.getState();
-        if (!input.isOpen || staleInputTracker.matchSelection(selection, input.selection)) return;
+        if (!input.isOpen || staleInputTracker.resolveSelection(input, selection)) return;
         editor.setInput({ selection });
     }
 

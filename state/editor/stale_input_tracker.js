@@ -14,43 +14,51 @@ export const STALE_INPUT_TIMEOUT_MS = 200;
 
 /**
  * Native code ignores a text from JavaScript that is older than its own last event. A key typed
- * right after Enter therefore arrives inside the previous line's text. This tracker keeps that
- * previous `InputState` until the native input is known to have replaced it.
+ * right after Enter therefore arrives inside the previous line's text. This tracker keeps each
+ * replaced `InputState` for as long as the native input may still hold it.
  */
 export function createStaleInputTracker() {
-    let staleInput = null;
+    let staleInputs = [];
     let expiryTimer = null;
 
-    function setStaleInput(input) {
+    function setStaleInputs(inputs) {
         clearTimeout(expiryTimer);
-        staleInput = input;
+        staleInputs = inputs;
     }
 
     /** Call once the replacement text has been rendered. */
     function startExpiry() {
         clearTimeout(expiryTimer);
-        if (staleInput) expiryTimer = setTimeout(() => setStaleInput(null), STALE_INPUT_TIMEOUT_MS);
+        if (staleInputs.length > 0) {
+            expiryTimer = setTimeout(() => setStaleInputs([]), STALE_INPUT_TIMEOUT_MS);
+        }
     }
 
     /**
-     * Returns `{staleInput, change}` if `text` is a smaller change of the stale input than
-     * `currentChange` is of the current one.
+     * Returns `{input, change}` for the input that needs the smallest change to become `text`, and
+     * forgets the others. A tie goes to `currentInput`.
      */
-    function matchText(text, currentChange) {
-        if (!staleInput) return null;
-        const change = findTextChange(staleInput.text, staleInput.selection, text);
-        const changeSize = getChangeSize(change);
-        if (changeSize > 0 && changeSize < getChangeSize(currentChange))
-            return { staleInput, change };
-        setStaleInput(null);
-        return null;
+    function resolveTextChange(currentInput, text) {
+        const [bestMatch] = [currentInput, ...staleInputs]
+            .filter((input) => input.text !== text)
+            .map((input) => ({ input, change: findTextChange(input.text, input.selection, text) }))
+            .sort((a, b) => getChangeSize(a.change) - getChangeSize(b.change));
+        setStaleInputs([]);
+        return bestMatch;
     }
 
-    /** Returns whether a selection event describes the stale input. */
-    function matchSelection(selection, currentSelection) {
-        if (isSameSelection(selection, currentSelection)) setStaleInput(null);
-        return staleInput !== null && isSameSelection(selection, staleInput.selection);
+    /** Returns whether a selection event describes a stale input. */
+    function resolveSelection(currentInput, selection) {
+        // Android reports the selection that JavaScript sent, which confirms the replacement.
+        if (isSameSelection(selection, currentInput.selection)) setStaleInputs([]);
+        return staleInputs.some((input) => isSameSelection(selection, input.selection));
     }
 
-    return { setStaleInput, startExpiry, matchText, matchSelection };
+    return {
+        addStaleInput: (input) => setStaleInputs([input, ...staleInputs]),
+        setStaleInputs,
+        startExpiry,
+        resolveTextChange,
+        resolveSelection,
+    };
 }
