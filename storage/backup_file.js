@@ -64,23 +64,29 @@ export function createBackupFile({ services, hexKey, filePath }) {
     }
 
     /** Decrypts and authenticates every page. @returns {Promise<{backup, settings}>} */
+    async function verifyFile(connection) {
+        const [{ quick_check: checkResult }] = await connection.query('PRAGMA quick_check');
+        if (checkResult !== 'ok') throw createUnreadableError('failed quick_check');
+        const [backup] = await selectRecords(connection, 'backups');
+        const [settings] = await selectRecords(connection, 'settings');
+        const isComplete = backup?.lineCount === (await countLines(connection));
+        if (!isComplete) throw createUnreadableError('incomplete content');
+        return { backup: { ...backup, filePath }, settings };
+    }
+
     function readVerifiedMetadata() {
-        return runWithExistingFile(async (connection) => {
-            const [{ quick_check: checkResult }] = await connection.query('PRAGMA quick_check');
-            if (checkResult !== 'ok') throw createUnreadableError('failed quick_check');
-            const [backup] = await selectRecords(connection, 'backups');
-            const [settings] = await selectRecords(connection, 'settings');
-            const isComplete = backup?.lineCount === (await countLines(connection));
-            if (!isComplete) throw createUnreadableError('incomplete content');
-            return { backup: { ...backup, filePath }, settings };
-        });
+        return runWithExistingFile(verifyFile);
     }
 
     function readContent() {
-        return runWithExistingFile(async (connection) => ({
-            pads: await selectRecords(connection, 'pads', 'ORDER BY id'),
-            lines: await selectRecords(connection, 'lines', 'ORDER BY sortKey'),
-        }));
+        return runWithExistingFile(async (connection) => {
+            // A SELECT reports no error if the corrupted page is the last one that it reads.
+            await verifyFile(connection);
+            return {
+                pads: await selectRecords(connection, 'pads', 'ORDER BY id'),
+                lines: await selectRecords(connection, 'lines', 'ORDER BY sortKey'),
+            };
+        });
     }
 
     return { initialize, copyRowsFrom, writeMetadata, readVerifiedMetadata, readContent };

@@ -4,10 +4,14 @@ import { AppError, ErrorCode } from '../model/errors';
 const ERROR_PATTERNS = [
     [/database or disk is full/, ErrorCode.STORAGE_FULL],
     [/file is not a database|disk image is malformed/, ErrorCode.DATABASE_CORRUPTED],
+    // SQLCipher 4.7, which expo-sqlite ships, zeroes a page that fails authentication. The call that
+    // reads it can fail with either of the first two messages, and each later call with the third.
+    [/SQL logic error|malformed JSON|out of memory/, ErrorCode.DATABASE_CORRUPTED],
 ];
 
 /** Drops the driver's message, which can quote an argument: note text or the key. */
 function throwStorageError(error, sql) {
+    if (error instanceof AppError) throw error;
     const matchedPattern = ERROR_PATTERNS.find(([pattern]) => pattern.test(error.message));
     const code = matchedPattern?.[1] ?? ErrorCode.STORAGE_FAILED;
     const statement = sql.trim().split(/\s+/, 2).join(' ');
@@ -31,13 +35,15 @@ export function formatRawKey(hexKey) {
 
 /** @returns {Promise<SqlConnection>} A keyed connection whose SQL calls reject with `AppError`. */
 export async function openConnection(sqlDriver, path, hexKey) {
-    const driverConnection = await sqlDriver.openConnection(path);
+    const driverConnection = await sqlDriver
+        .openConnection(path)
+        .catch((error) => throwStorageError(error, 'open'));
     const connection = {
         execute: (sql) =>
             driverConnection.execute(sql).catch((error) => throwStorageError(error, sql)),
         query: (sql, parameters) =>
             driverConnection.query(sql, parameters).catch((error) => throwStorageError(error, sql)),
-        close: () => driverConnection.close(),
+        close: () => driverConnection.close().catch((error) => throwStorageError(error, 'close')),
     };
     await cleanUpOnError(async () => {
         await connection.execute(`PRAGMA key = "${formatRawKey(hexKey)}"`);

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { AppError, ErrorCode } from '../model/errors';
 import { createBackupCatalog } from './backup_catalog';
 import { runTransaction } from './connection';
 import { applyWrites, selectRecords, upsertRecords } from './records';
@@ -32,6 +33,17 @@ export function createNoteStore({ connection, hexKey, services }) {
         return mutex.runExclusive(() => runTransaction(connection, task));
     }
 
+    async function readLines(padId) {
+        const clauses = 'WHERE padId = ? ORDER BY sortKey';
+        const lines = await database.selectRecords('lines', clauses, [padId]);
+        // If the last page that a SELECT reads is corrupted, SQLCipher returns zeros and no error.
+        // That page holds the end of a long text, and no stored text contains NUL.
+        if (lines.some((line) => line.text.endsWith('\0'))) {
+            throw new AppError(ErrorCode.DATABASE_CORRUPTED, `Zeroed text: padId=${padId}`);
+        }
+        return lines;
+    }
+
     function replaceContent({ pads, lines }) {
         return commitTransaction(async () => {
             await connection.execute('DELETE FROM history; DELETE FROM lines');
@@ -42,8 +54,7 @@ export function createNoteStore({ connection, hexKey, services }) {
     return {
         readSettings: async () => (await database.selectRecords('settings'))[0],
         readPads: () => database.selectRecords('pads', 'ORDER BY id'),
-        readLines: (padId) =>
-            database.selectRecords('lines', 'WHERE padId = ? ORDER BY sortKey', [padId]),
+        readLines,
         readHistory: (padId) =>
             database.selectRecords('history', 'WHERE padId = ? ORDER BY seq', [padId]),
         commitWrites: database.commitWrites,
