@@ -5,24 +5,30 @@ import { cleanUpOnError, openConnection } from './connection';
 import {
     BACKUP_DIRECTORY,
     DATABASE_PATH,
+    DRAFT_DATABASE_PATH,
+    installReplacementDatabase,
     listBackupPaths,
-    REPLACEMENT_DATABASE_PATH,
 } from './database_files';
 import { createDatabaseKey, readDatabaseKey } from './database_key';
 import { createNoteStore } from './note_store';
 import { initializeDatabase, migrateDatabase, readSchemaVersion } from './schema';
 
 /**
- * Opens the database, and creates it and its key on the first launch. A failure changes no
- * existing file and no existing key.
+ * Opens the database, and creates it and its key on the first launch. A failure deletes no
+ * file and overwrites no key.
  *
  * @returns {Promise<NoteStore>}
  */
 export async function openNoteStore(services) {
     const { fileSystem, sqlDriver } = services;
     const storedKey = await readDatabaseKey(services);
+    await installReplacementDatabase(services);
     const hasDatabase = await fileSystem.hasFile(DATABASE_PATH);
-    const isFirstLaunch = !hasDatabase && !(await hasOtherDataFiles(fileSystem));
+    // SQLite deletes a WAL that it finds beside a new database.
+    const isFirstLaunch =
+        !hasDatabase &&
+        !(await fileSystem.hasFile(`${DATABASE_PATH}-wal`)) &&
+        !(await hasOtherDataFiles(fileSystem));
 
     if (isFirstLaunch) await fileSystem.createDirectory(BACKUP_DIRECTORY);
     else if (!storedKey)
@@ -51,7 +57,7 @@ async function prepareDatabase(connection, fileSystem) {
 /** A backup or an unfinished recovery proves an earlier launch. A key can outlive an uninstall. */
 async function hasOtherDataFiles(fileSystem) {
     const backupPaths = await listBackupPaths(fileSystem);
-    return backupPaths.length > 0 || fileSystem.hasFile(REPLACEMENT_DATABASE_PATH);
+    return backupPaths.length > 0 || fileSystem.hasFile(DRAFT_DATABASE_PATH);
 }
 
 function createDatabaseMissingError() {

@@ -1,20 +1,32 @@
+import { getDayKey, PRERESTORE_BACKUP } from '../model/backups';
 import { ErrorCode } from '../model/errors';
+import { PAD_IDS } from '../model/pads';
 import { DEFAULT_SETTINGS } from '../model/settings';
 import { createBackupFile } from './backup_file';
 import { runWithConnection } from './connection';
 import {
+    archiveDatabaseFiles,
     BACKUP_DIRECTORY,
-    DATABASE_PATH,
     deleteDatabaseFiles,
+    DRAFT_DATABASE_PATH,
     listBackupPaths,
-    moveDatabaseFiles,
     REPLACEMENT_DATABASE_PATH,
-    UNREADABLE_DIRECTORY,
 } from './database_files';
 import { createDatabaseKey, readDatabaseKey } from './database_key';
+import { openNoteStore } from './open_note_store';
 import { initializeDatabase } from './schema';
 
-/** `readableFiles` holds `{backup, settings}` for each file that opens, newest first. */
+const UNREADABLE_DATABASE_CODES = [
+    ErrorCode.KEY_MISSING,
+    ErrorCode.DATABASE_MISSING,
+    ErrorCode.DATABASE_CORRUPTED,
+    ErrorCode.STORAGE_FAILED,
+];
+
+/**
+ * `readableFiles` holds `{backup, settings}` for each file that opens, newest first. A file from a
+ * later release is in neither list.
+ */
 async function scanBackupFiles(services, hexKey) {
     const readableFiles = [];
     const unreadablePaths = [];
@@ -23,8 +35,8 @@ async function scanBackupFiles(services, hexKey) {
             const file = createBackupFile({ services, hexKey, filePath });
             readableFiles.push(await file.readVerifiedMetadata());
         } catch (error) {
-            if (error.code !== ErrorCode.BACKUP_UNREADABLE) throw error;
-            unreadablePaths.push(filePath);
+            if (error.code === ErrorCode.BACKUP_UNREADABLE) unreadablePaths.push(filePath);
+            else if (error.code !== ErrorCode.SCHEMA_UNSUPPORTED) throw error;
         }
     }
     readableFiles.sort((a, b) => b.backup.createdAt - a.backup.createdAt);
@@ -40,37 +52,64 @@ export async function listRecoverableBackups(services) {
 }
 
 /**
- * Replaces a database that does not open. The old database and any unreadable backups are moved,
- * never deleted. The settings come from `source.backup`, or else from the newest readable backup,
- * so that the app lock and the retention period still apply to the backups that are listed again.
+ * Replaces a database that did not open, from the next `openNoteStore` on. A backup also brings
+ * back its settings.
  *
  * @param {{backup: Backup}|{content: Content}} source
  */
 export async function recoverDatabase(services, { backup, content }) {
+    const records = content ?? (await readBackupRecords(services, backup));
+    // After a transient failure, such as a locked keystore, the old lines are still readable.
+    await backUpDatabase(services).catch((error) => {
+        if (!UNREADABLE_DATABASE_CODES.includes(error.code)) throw error;
+    });
+    await writeReplacementDatabase(services, records);
+}
+
+async function readBackupRecords(services, { filePath }) {
+    const file = createBackupFile({ services, hexKey: await readDatabaseKey(services), filePath });
+    const { settings } = await file.readVerifiedMetadata();
+    return { ...(await file.readContent()), settings };
+}
+
+async function backUpDatabase(services) {
+    const noteStore = await openNoteStore(services);
+    try {
+        const linesByPad = await Promise.all(PAD_IDS.map(noteStore.readLines));
+        if (linesByPad.every((lines) => lines.length === 0)) return;
+        const createdAt = services.clock.getTime();
+        await noteStore.backups.createBackup({
+            ...PRERESTORE_BACKUP,
+            id: services.crypto.createUuid(),
+            createdAt,
+            dayKey: getDayKey(createdAt),
+        });
+    } finally {
+        await noteStore.close();
+    }
+}
+
+/**
+ * Writes the database that the next `openNoteStore` installs. The old database and any unreadable
+ * backups are moved, never deleted. `settings` defaults to those of the newest readable backup, so
+ * that the app lock and the retention period still apply to the backups that are listed again.
+ */
+export async function writeReplacementDatabase(services, { pads, lines, history, settings }) {
     const { fileSystem, sqlDriver } = services;
     const hexKey = (await readDatabaseKey(services)) ?? (await createDatabaseKey(services));
     const { readableFiles, unreadablePaths } = await scanBackupFiles(services, hexKey);
-    const settingsFile = readableFiles.find((file) => !backup || file.backup.id === backup.id);
-    const { pads, lines } =
-        content ??
-        (await createBackupFile({ services, hexKey, filePath: backup.filePath }).readContent());
 
     await fileSystem.createDirectory(BACKUP_DIRECTORY);
-    await deleteDatabaseFiles(fileSystem, REPLACEMENT_DATABASE_PATH);
-    await runWithConnection(sqlDriver, REPLACEMENT_DATABASE_PATH, hexKey, (connection) =>
+    await deleteDatabaseFiles(fileSystem, DRAFT_DATABASE_PATH);
+    await runWithConnection(sqlDriver, DRAFT_DATABASE_PATH, hexKey, (connection) =>
         initializeDatabase(connection, {
             pads,
             lines,
-            settings: [settingsFile?.settings ?? DEFAULT_SETTINGS],
+            history,
+            settings: [settings ?? readableFiles[0]?.settings ?? DEFAULT_SETTINGS],
             backups: readableFiles.map((file) => file.backup),
         }),
     );
-    await moveUnreadableFiles(services, [...unreadablePaths, DATABASE_PATH]);
-    await fileSystem.moveFile(REPLACEMENT_DATABASE_PATH, DATABASE_PATH);
-}
-
-async function moveUnreadableFiles({ fileSystem, crypto }, paths) {
-    const targetDirectory = `${UNREADABLE_DIRECTORY}/${crypto.createUuid()}`;
-    await fileSystem.createDirectory(targetDirectory);
-    for (const path of paths) await moveDatabaseFiles(fileSystem, path, targetDirectory);
+    for (const path of unreadablePaths) await archiveDatabaseFiles(services, path);
+    await fileSystem.moveFile(DRAFT_DATABASE_PATH, REPLACEMENT_DATABASE_PATH);
 }
