@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import { DAILY_BACKUP, getDayKey, listExpiredBackups } from '../model/backups';
+import { cleanUpOnError } from '../storage/connection';
 
 export function createBackupsStore(catalog, notebook) {
     const { services, settings, writeQueue } = notebook;
@@ -18,7 +19,11 @@ export function createBackupsStore(catalog, notebook) {
 
     /** Serializes changes of the catalog, and reloads the list after each, failed or not. */
     function runCatalogChange(task) {
-        return mutex.runExclusive(() => task().finally(reloadBackups));
+        return mutex.runExclusive(async () => {
+            const result = await cleanUpOnError(task, reloadBackups);
+            await reloadBackups();
+            return result;
+        });
     }
 
     async function writeBackup({ kind, name, icon }, content) {

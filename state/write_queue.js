@@ -64,6 +64,8 @@ export function createWriteQueue(noteStore) {
                 Array.from(pendingWrites).filter(([, write]) => write.tableName === 'settings'),
             );
             onReplaced();
+            // The error of a dropped write no longer applies.
+            if (store.getState().error) flush();
         });
     }
 

@@ -1,6 +1,11 @@
 import { createBackupFile } from './backup_file';
 import { cleanUpOnError } from './connection';
-import { deleteDatabaseFiles, getBackupPath, listBackupPaths } from './database_files';
+import {
+    BACKUP_DIRECTORY,
+    deleteDatabaseFiles,
+    getBackupPath,
+    listBackupPaths,
+} from './database_files';
 import { countLines, createDeletion, createUpsert } from './records';
 
 /**
@@ -52,6 +57,7 @@ export function createBackupCatalog({ database, hexKey, services }) {
     async function createBackup(metadata, content) {
         const { incompleteRecords } = await partitionRecords();
         for (const record of incompleteRecords) await deleteBackup(record);
+        await services.fileSystem.createDirectory(BACKUP_DIRECTORY);
 
         // The record precedes the file, so cleanup never has to delete a file that it does not know.
         const record = { ...metadata, lineCount: null, filePath: getBackupPath(metadata.id) };

@@ -9,7 +9,8 @@ async function pickAndReadFile({ documentPicker }, readFile) {
     try {
         return await readFile(pickedFile);
     } finally {
-        await pickedFile.deleteCopy();
+        // A copy that cannot be deleted now is deleted by the next launch.
+        await Promise.allSettled([pickedFile.deleteCopy()]);
     }
 }
 
