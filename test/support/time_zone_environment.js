@@ -1,0 +1,21 @@
+const { TestEnvironment } = require('jest-environment-node');
+
+/** Runs a test file in the `timeZone` option. A test cannot set TZ: its `process.env` is a copy. */
+module.exports = class TimeZoneEnvironment extends TestEnvironment {
+    constructor(config, context) {
+        super(config, context);
+        this.timeZone = config.projectConfig.testEnvironmentOptions.timeZone;
+        this.previousTimeZone = process.env.TZ;
+    }
+
+    async setup() {
+        await super.setup();
+        process.env.TZ = this.timeZone;
+    }
+
+    async teardown() {
+        if (this.previousTimeZone === undefined) delete process.env.TZ;
+        else process.env.TZ = this.previousTimeZone;
+        await super.teardown();
+    }
+};
