@@ -14,7 +14,7 @@ export default function BlankPage({ pad }) {
     const isEmpty = useStore(pad, (state) => state.tree.rowIds.length === 0);
     return (
         <View style={styles.page}>
-            {!isEmpty && <BlankPattern />}
+            <BlankPattern />
             <Pressable
                 testID="blank-page"
                 accessible={false}

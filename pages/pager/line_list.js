@@ -7,19 +7,16 @@ import BlankPage from './blank_page';
 import LineEditor from './line_editor';
 import LineRow from './line_row';
 import { useEditorFrame } from './use_editor_frame';
-import { useScrollIntoView } from './use_scroll_into_view';
-import { useScrollPosition } from './use_scroll_position';
+import { useListScrolling } from './use_list_scrolling';
 
 const GROW_STYLE = { flexGrow: 1 };
-const DISABLED = { disabled: true };
 const getRowKey = (lineId) => lineId;
 
 export default memo(function LineList({ pad }) {
     const listRef = useRef(null);
     const rowIds = useStore(pad, (state) => state.tree.rowIds);
     const { frameStore, updateFrame } = useEditorFrame(pad, listRef);
-    const scrollPositionProps = useScrollPosition(pad, listRef);
-    const handleViewportLayout = useScrollIntoView(pad, listRef, frameStore);
+    const scrollingProps = useListScrolling(pad, listRef, frameStore);
 
     const renderRow = useCallback(({ item }) => <LineRow pad={pad} lineId={item} />, [pad]);
     const footer = useMemo(() => <BlankPage pad={pad} />, [pad]);
@@ -35,6 +32,8 @@ export default memo(function LineList({ pad }) {
         [pad, frameStore],
     );
 
+    // maintainVisibleContentPosition stays on. Without it, the lines jump during a scroll up from a
+    // restored position, each time a row's measured height replaces its estimate.
     return (
         <FlashList
             ref={listRef}
@@ -46,13 +45,12 @@ export default memo(function LineList({ pad }) {
             ListFooterComponent={footer}
             ListFooterComponentStyle={GROW_STYLE}
             contentContainerStyle={GROW_STYLE}
-            maintainVisibleContentPosition={DISABLED}
             keyboardShouldPersistTaps="handled"
+            scrollEventThrottle={16}
             // Android runs the focus command before it moves the editor, and would scroll to the old row.
             scrollsChildToFocus={false}
             onCommitLayoutEffect={updateFrame}
-            onLayout={handleViewportLayout}
-            {...scrollPositionProps}
+            {...scrollingProps}
         />
     );
 });

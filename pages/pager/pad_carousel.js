@@ -1,5 +1,6 @@
 import { useCallback, useEffect } from 'react';
-import { useSharedValue, withTiming } from 'react-native-reanimated';
+import { I18nManager } from 'react-native';
+import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel } from 'react-native-reanimated-carousel';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
@@ -10,6 +11,21 @@ import { useTheme } from '../../theme/use_theme';
 import PadPage from './pad_page';
 import { usePagerStore } from './pager_store';
 
+// The sign of a finger's movement toward the next page.
+const PAGE_DIRECTION = I18nManager.isRTL ? 1 : -1;
+const MOMENTUM_SECONDS = 0.3;
+
+/** The neighbouring page nearest to where the drag would end. The units are pages and seconds. */
+function findSnapIndex(position, velocity) {
+    'worklet';
+    const index = clamp(
+        Math.round(position + velocity * MOMENTUM_SECONDS),
+        Math.floor(position),
+        Math.ceil(position),
+    );
+    return clamp(index, 0, PAD_IDS.length - 1);
+}
+
 const renderPage = ({ item }) => <PadPage padId={item} />;
 
 export default function PadCarousel({ width, pageProgress }) {
@@ -18,7 +34,6 @@ export default function PadCarousel({ width, pageProgress }) {
     const isEditorTouched = useStore(usePagerStore(), (state) => state.isEditorTouched);
     const duration = useTheme().motionDurationMs;
     const scrollOffset = useSharedValue(-activeIndex * width);
-    const activatePage = useCallback((index) => activatePad(PAD_IDS[index]), [activatePad]);
 
     // The carousel's own scrollTo ignores a target that is less than half a page away.
     useEffect(() => {
@@ -28,14 +43,18 @@ export default function PadCarousel({ width, pageProgress }) {
     const configurePanGesture = useCallback(
         (gesture) => {
             gesture.activeOffsetX([-15, 15]).failOffsetY([-10, 10]);
-            // By itself, the carousel changes page only on a flick and reverts any slow drag.
-            gesture.onEnd(() => {
+            // The carousel's own choice reverts a long slow drag, yet follows a slight drift.
+            gesture.onEnd(({ velocityX }) => {
                 'worklet';
-                const nearestIndex = Math.round(-scrollOffset.get() / width);
-                scheduleOnRN(activatePage, nearestIndex);
+                const index = findSnapIndex(
+                    -scrollOffset.get() / width,
+                    (PAGE_DIRECTION * velocityX) / width,
+                );
+                scrollOffset.set(withTiming(-index * width, { duration }));
+                scheduleOnRN(activatePad, PAD_IDS[index]);
             });
         },
-        [scrollOffset, width, activatePage],
+        [scrollOffset, width, duration, activatePad],
     );
 
     return (
@@ -46,11 +65,9 @@ export default function PadCarousel({ width, pageProgress }) {
             defaultIndex={activeIndex}
             overscrollEnabled={false}
             scrollEnabled={!isEditorTouched}
-            animation={{ type: 'timing', duration }}
             scrollOffsetValue={scrollOffset}
             progress={pageProgress}
             onConfigurePanGesture={configurePanGesture}
-            onSnapToItem={activatePage}
             style={{ flex: 1, width }}
         />
     );
