@@ -25,8 +25,26 @@ export function createAppLockStore({ services, settings, haptics }) {
         const result = await services.authentication.authenticate(prompt).catch(() => 'failed');
         isAuthenticating = false;
         // A phone whose screen lock was removed has nothing to ask for, and must still open.
-        if (result !== 'failed') store.setState({ isLocked: false, backgroundStartTime: null });
+        if (result !== 'failed') clearLock();
         return result;
+    }
+
+    /** A prompt can end while the app is in the background. The timeout then starts again. */
+    function clearLock() {
+        const isInBackground = store.getState().backgroundStartTime !== null;
+        const backgroundStartTime = isInBackground ? services.clock.getTime() : null;
+        store.setState({ isLocked: false, backgroundStartTime });
+    }
+
+    async function waitUntilContentVisible() {
+        if (!selectIsContentHidden(store.getState())) return;
+        await new Promise((resolve) => {
+            const unsubscribe = store.subscribe((state) => {
+                if (selectIsContentHidden(state)) return;
+                unsubscribe();
+                resolve();
+            });
+        });
     }
 
     async function setAppLockEnabled(isAppLockEnabled) {
@@ -43,7 +61,8 @@ export function createAppLockStore({ services, settings, haptics }) {
     }
 
     function handleBackground() {
-        if (isEnabled()) store.setState({ backgroundStartTime: services.clock.getTime() });
+        if (!isEnabled() || store.getState().backgroundStartTime !== null) return;
+        store.setState({ backgroundStartTime: services.clock.getTime() });
     }
 
     function handleForeground() {
@@ -58,6 +77,7 @@ export function createAppLockStore({ services, settings, haptics }) {
     return {
         ...store,
         unlockApp: () => authenticateUser('Unlock Tercet'),
+        waitUntilContentVisible,
         setAppLockEnabled,
         handleBackground,
         handleForeground,

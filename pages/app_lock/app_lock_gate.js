@@ -11,7 +11,10 @@ import LockScreen from './lock_screen';
  * unlocking returns to the same screen, dialog, line and cursor.
  */
 export default function AppLockGate({ children }) {
-    const isHidden = useStore(useNotebook().appLock, selectIsContentHidden);
+    const { appLock } = useNotebook();
+    // Hidden is not always locked: Android's share sheet also moves the app to the background.
+    const isHidden = useStore(appLock, selectIsContentHidden);
+    const isLocked = useStore(appLock, (state) => state.isLocked);
     const [hasUnlocked, setHasUnlocked] = useState(false);
     if (!isHidden && !hasUnlocked) setHasUnlocked(true);
 
@@ -24,7 +27,7 @@ export default function AppLockGate({ children }) {
             >
                 {hasUnlocked && children}
             </View>
-            {isHidden && <LockScreen />}
+            {isLocked && <LockScreen />}
         </>
     );
 }

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import Button from '../../components/button';
 import { useBackButton } from '../../components/hooks/use_back_button';
@@ -9,15 +8,13 @@ import { useNotebook } from '../../state/notebook_context';
 
 export default function LockScreen() {
     const { appLock } = useNotebook();
-    const isLocked = useStore(appLock, (state) => state.isLocked);
     // Back must not reach the screens and dialogs behind the lock.
     useBackButton(true, BackHandler.exitApp);
 
     useEffect(() => {
-        if (!isLocked) return;
         Keyboard.dismiss();
         appLock.unlockApp();
-    }, [appLock, isLocked]);
+    }, [appLock]);
 
     return (
         <View style={StyleSheet.absoluteFill}>
