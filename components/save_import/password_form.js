@@ -3,43 +3,28 @@ import { useState } from 'react';
 import { getErrorMessage } from '../../state/error_messages';
 import Button from '../button';
 import ButtonRow from '../button_row';
-import { useTask } from '../hooks/use_task';
 import PasswordField from '../password_field';
 
-export default function PasswordForm({ onSubmit, onCancel }) {
+/** `submission` is a task of `useTask` that takes the password. */
+export default function PasswordForm({ submission, onCancel }) {
+    const { isPending, error } = submission;
     const [password, setPassword] = useState('');
-    const [errorMessage, setErrorMessage] = useState(null);
-    const submission = useTask(
-        async () => {
-            setErrorMessage(null);
-            await onSubmit(password);
-        },
-        (error) => setErrorMessage(getErrorMessage(error, 'Could not open that file')),
-    );
+    const submitPassword = () => submission.run(password);
     return (
         <>
             <PasswordField
                 label="Password"
                 value={password}
-                errorMessage={errorMessage}
+                errorMessage={error && getErrorMessage(error, 'Could not open that file')}
                 autoFocus
                 returnKeyType="go"
                 submitBehavior="submit"
                 onChangeText={setPassword}
-                onSubmitEditing={submission.run}
+                onSubmitEditing={submitPassword}
             />
             <ButtonRow>
-                <Button
-                    label="Cancel"
-                    variant="tonal"
-                    isDisabled={submission.isPending}
-                    onPress={onCancel}
-                />
-                <Button
-                    label="Open save"
-                    isPending={submission.isPending}
-                    onPress={submission.run}
-                />
+                <Button label="Cancel" variant="tonal" isDisabled={isPending} onPress={onCancel} />
+                <Button label="Open save" isPending={isPending} onPress={submitPassword} />
             </ButtonRow>
         </>
     );

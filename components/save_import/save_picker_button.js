@@ -1,19 +1,16 @@
 import { useState } from 'react';
 
-import { getErrorMessage } from '../../state/error_messages';
 import { useServices } from '../../state/services_context';
 import { openSaveFile, pickSaveFile } from '../../state/workflows/import_file';
 import Button from '../button';
-import Dialog from '../dialog';
 import ErrorText from '../error_text';
-import { useTask } from '../hooks/use_task';
-import PasswordForm from './password_form';
+import { useFilePicker } from '../hooks/use_file_picker';
+import PasswordDialog from './password_dialog';
 
 /** Picks a save file, asks for its password if it has one, and calls `onOpen({content, createdAt})`. */
 export default function SavePickerButton({ label, variant, onOpen }) {
     const services = useServices();
     const [protectedFile, setProtectedFile] = useState(null);
-    const [errorMessage, setErrorMessage] = useState(null);
     const closePasswordDialog = () => setProtectedFile(null);
 
     async function openFile(saveFile, password) {
@@ -22,19 +19,14 @@ export default function SavePickerButton({ label, variant, onOpen }) {
         onOpen({ content, createdAt: saveFile.header.createdAt });
     }
 
-    const picking = useTask(
-        async () => {
-            setErrorMessage(null);
-            const saveFile = await pickSaveFile(services);
-            if (saveFile?.header.protected) setProtectedFile(saveFile);
-            else if (saveFile) await openFile(saveFile, null);
-        },
-        (error) => setErrorMessage(getErrorMessage(error, 'Could not read that file')),
-    );
+    const picking = useFilePicker(pickSaveFile, async (saveFile) => {
+        if (saveFile.header.protected) setProtectedFile(saveFile);
+        else await openFile(saveFile, null);
+    });
 
     return (
         <>
-            <ErrorText message={errorMessage} />
+            <ErrorText message={picking.errorMessage} />
             <Button
                 label={label}
                 icon="file-outline"
@@ -43,17 +35,10 @@ export default function SavePickerButton({ label, variant, onOpen }) {
                 onPress={picking.run}
             />
             {protectedFile && (
-                <Dialog
-                    title="This save has a password"
-                    subtitle="Enter the one that you chose when you exported it."
-                    hasInput
-                    onDismiss={closePasswordDialog}
-                >
-                    <PasswordForm
-                        onSubmit={(password) => openFile(protectedFile, password)}
-                        onCancel={closePasswordDialog}
-                    />
-                </Dialog>
+                <PasswordDialog
+                    onSubmit={(password) => openFile(protectedFile, password)}
+                    onCancel={closePasswordDialog}
+                />
             )}
         </>
     );

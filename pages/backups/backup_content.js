@@ -9,7 +9,7 @@ import PadSummaryRow from '../../components/pad_summary_row';
 import RadioIcon from '../../components/radio_icon';
 import RowCard from '../../components/row_card';
 import Touchable from '../../components/touchable';
-import { formatBackupDetails } from '../../model/display_text';
+import { formatBackupDetails, formatCount } from '../../model/display_text';
 import { createLineTree, listLines } from '../../model/line_tree';
 import { filterPadLines } from '../../model/lines';
 import { useServices } from '../../state/services_context';
@@ -30,14 +30,16 @@ export default function BackupContent({ backup, content }) {
 
     function renderPad(pad, index) {
         const isSelected = index === selectedIndex;
+        const lineCount = linesByPadIndex[index].length;
         return (
             <Touchable
                 key={pad.id}
                 role="radio"
+                aria-label={`${pad.name}, ${formatCount(lineCount, 'line')}`}
                 aria-checked={isSelected}
                 onPress={() => setSelectedIndex(index)}
             >
-                <PadSummaryRow pad={pad} lineCount={linesByPadIndex[index].length}>
+                <PadSummaryRow pad={pad} lineCount={lineCount}>
                     <RadioIcon isSelected={isSelected} />
                 </PadSummaryRow>
             </Touchable>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import Button from '../../components/button';
 import ConfirmDialog from '../../components/confirm_dialog';
 import EmptyState from '../../components/empty_state';
+import { useAnnouncement } from '../../components/hooks/use_announcement';
 import LoadingIndicator from '../../components/loading_indicator';
 import ReplaceContentFlow from '../../components/replace_content_flow';
 import Screen from '../../components/screen';
@@ -12,6 +13,8 @@ import { useNotebook } from '../../state/notebook_context';
 import { CARD_GAP, GUTTER } from '../../theme/metrics';
 import BackupContent from './backup_content';
 
+const ERROR_TITLE = 'Cannot open this backup';
+
 export default function BackupPreviewPage({ navigation, route }) {
     const { backup } = route.params;
     const { backups } = useNotebook();
@@ -19,10 +22,16 @@ export default function BackupPreviewPage({ navigation, route }) {
     const [error, setError] = useState(null);
     const [isConfirming, setIsConfirming] = useState(false);
     const closeConfirmation = () => setIsConfirming(false);
+    useAnnouncement(error && ERROR_TITLE);
 
     useEffect(() => {
         backups.readContent(backup).then(setContent, setError);
     }, [backups, backup]);
+
+    // An app shortcut can close this screen while the restore is running.
+    function closePreview() {
+        if (navigation.isFocused()) navigation.goBack();
+    }
 
     const renderConfirmation = ({ backupNotice, isPending, onReplace }) => (
         <ConfirmDialog
@@ -41,7 +50,7 @@ export default function BackupPreviewPage({ navigation, route }) {
             {error && (
                 <EmptyState
                     icon="file-alert-outline"
-                    title="Cannot open this backup"
+                    title={ERROR_TITLE}
                     message={`${getErrorMessage(error, 'The phone’s storage did not answer')}. Your pads have not changed.`}
                 />
             )}
@@ -63,7 +72,7 @@ export default function BackupPreviewPage({ navigation, route }) {
                     failureMessage="Could not restore. Nothing was changed."
                     renderDialog={renderConfirmation}
                     onClose={closeConfirmation}
-                    onReplaced={navigation.goBack}
+                    onReplaced={closePreview}
                 />
             )}
         </Screen>

@@ -6,14 +6,14 @@ import AppText from '../../components/app_text';
 import Button from '../../components/button';
 import Caption from '../../components/caption';
 import Card from '../../components/card';
-import Dialog from '../../components/dialog';
+import { useAnnouncement } from '../../components/hooks/use_announcement';
 import { useTask } from '../../components/hooks/use_task';
 import Icon from '../../components/icon';
 import { DEFAULT_MANUAL_BACKUP_ICON } from '../../model/backups';
 import { formatDay, formatTimeOfDay } from '../../model/display_text';
 import { ErrorCode } from '../../model/errors';
 import { useNotebook } from '../../state/notebook_context';
-import BackupForm from './backup_form';
+import BackupFormDialog from './backup_form_dialog';
 
 function describeStatus({ backups, dailyBackupError }, currentTime) {
     if (dailyBackupError) {
@@ -46,9 +46,9 @@ export default function BackupStatusCard({ currentTime }) {
     const { backups, toast } = useNotebook();
     const state = useStore(backups);
     const [isFormOpen, setIsFormOpen] = useState(false);
-    const retry = useTask(backups.runDailyBackup, toast.showError);
+    const retry = useTask(backups.runDailyBackup);
     const { icon, title, detail } = describeStatus(state, currentTime);
-    const closeForm = () => setIsFormOpen(false);
+    useAnnouncement(state.dailyBackupError && !retry.isPending ? title : null);
 
     async function createBackup(fields) {
         await backups.createBackup({ kind: 'manual', ...fields });
@@ -74,20 +74,15 @@ export default function BackupStatusCard({ currentTime }) {
             )}
             <Button label="Back up now" icon="plus" onPress={() => setIsFormOpen(true)} />
             {isFormOpen && (
-                <Dialog
+                <BackupFormDialog
                     title="New backup"
                     subtitle="It stays until you delete it."
-                    hasInput
-                    onDismiss={closeForm}
-                >
-                    <BackupForm
-                        initialName=""
-                        initialIcon={DEFAULT_MANUAL_BACKUP_ICON}
-                        submitLabel="Back up"
-                        onSubmit={createBackup}
-                        onClose={closeForm}
-                    />
-                </Dialog>
+                    initialName=""
+                    initialIcon={DEFAULT_MANUAL_BACKUP_ICON}
+                    submitLabel="Back up"
+                    onSubmit={createBackup}
+                    onClose={() => setIsFormOpen(false)}
+                />
             )}
         </Card>
     );

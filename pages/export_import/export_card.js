@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import Button from '../../components/button';
 import ButtonRow from '../../components/button_row';
@@ -37,8 +38,15 @@ export default function ExportCard() {
     function startExport(task) {
         notebook.haptics.playLight();
         setIsSubmitted(isProtected);
-        if (!isProtected) task.run(null);
-        else if (!passwordError && !confirmationError) task.run(password);
+        const formError = passwordError ?? confirmationError;
+        if (!isProtected) {
+            task.run(null);
+        } else if (!formError) {
+            task.run(password);
+        } else if (isSubmitted) {
+            // The field already shows this error, so it does not announce it again.
+            AccessibilityInfo.announceForAccessibility(formError);
+        }
     }
 
     function changeProtection(isOn) {

@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import Button from '../../components/button';
 import Card from '../../components/card';
 import ErrorText from '../../components/error_text';
+import { useFilePicker } from '../../components/hooks/use_file_picker';
 import { useTask } from '../../components/hooks/use_task';
-import { getErrorMessage } from '../../state/error_messages';
 import { useActivePad, useNotebook } from '../../state/notebook_context';
 import { pickTextFile } from '../../state/workflows/import_file';
 import { sharePadAsText } from '../../state/workflows/share_text';
@@ -19,19 +19,12 @@ export default function TextCard() {
     const pad = notebook.getPad(padId);
     const isEmpty = useStore(pad, (state) => state.tree.rowIds.length === 0);
     const [textFile, setTextFile] = useState(null);
-    const [errorMessage, setErrorMessage] = useState(null);
 
     const sharing = useTask(
         () => sharePadAsText(notebook, pad),
         (error) => notebook.toast.showError(error, 'Could not share the text'),
     );
-    const picking = useTask(
-        async () => {
-            setErrorMessage(null);
-            setTextFile(await pickTextFile(notebook.services));
-        },
-        (error) => setErrorMessage(getErrorMessage(error, 'Could not read that file')),
-    );
+    const picking = useFilePicker(pickTextFile, setTextFile);
 
     return (
         <Card
@@ -48,7 +41,7 @@ export default function TextCard() {
                 isPending={sharing.isPending}
                 onPress={sharing.run}
             />
-            <ErrorText message={errorMessage} />
+            <ErrorText message={picking.errorMessage} />
             <Button
                 label="Add from a text file"
                 icon="text-box-plus-outline"
