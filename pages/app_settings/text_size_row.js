@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import Button from '../../components/button';
 import Dialog from '../../components/dialog';
@@ -20,8 +20,13 @@ export default function TextSizeRow() {
     const [textScale, setTextScale] = useSettingState('textScale');
     const sizeIndex = TEXT_SIZES.findIndex((size) => size.textScale === textScale);
     const { label } = TEXT_SIZES[sizeIndex];
-    const selectSize = (index) => setTextScale(TEXT_SIZES[index].textScale);
     const closeDialog = () => setIsOpen(false);
+
+    // The slider's `accessibilityIncrements` cannot name the sizes: Android parses each as an integer.
+    function selectSize(index) {
+        setTextScale(TEXT_SIZES[index].textScale);
+        AccessibilityInfo.announceForAccessibility(TEXT_SIZES[index].label);
+    }
 
     return (
         <>

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import Button from '../../components/button';
 import Card from '../../components/card';
@@ -33,7 +33,10 @@ export default function PadSettingsPage() {
     const [isSaved, setIsSaved] = useState(false);
     const [blockedAction, setBlockedAction] = useState(null);
 
-    usePreventRemove(form.hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
+    usePreventRemove(form.hasChanges && !isSaved, ({ data }) => {
+        Keyboard.dismiss();
+        setBlockedAction(data.action);
+    });
     useEffect(() => {
         if (isSaved) navigation.goBack();
     }, [navigation, isSaved]);
