@@ -38,19 +38,12 @@ export default function RecoveryPage({ launchStore, error }) {
     const backups = useRecoverableBackups(launchStore, error, setErrorMessage);
     const hasBackupButton = backups?.length !== 0;
 
-    async function recoverData(source) {
-        // A transient fault may have ended, and readable notes must not be moved aside.
-        if (primaryAction === 'retry' && (await launchStore.openData())) {
-            const { toast } = launchStore.getState().notebook;
-            toast.showMessage('Your notes opened this time, so nothing was replaced');
-        } else {
-            await launchStore.recoverData(source);
-        }
-    }
-
     const showError = (cause) =>
         setErrorMessage(getErrorMessage(cause, 'That did not work. Nothing was deleted.'));
-    const recovery = useTask((source) => recoverData(source).finally(closeDialog), showError);
+    const recovery = useTask(
+        (source) => launchStore.recoverData(source).finally(closeDialog),
+        showError,
+    );
     const retry = useTask(async () => {
         setErrorMessage(null);
         if (!(await launchStore.openData())) setErrorMessage('Your notes still do not open');
