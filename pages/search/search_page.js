@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,10 +10,11 @@ import { waitForPaint } from '../../components/wait_for_paint';
 import Screen from '../../components/screen';
 import { formatCount } from '../../model/display_text';
 import { useNotebook } from '../../state/notebook_context';
-import { prepareSearch, searchPads } from '../../state/search_pads';
+import { prepareSearch } from '../../state/search_pads';
 import { GUTTER } from '../../theme/metrics';
 import SearchField from './search_field';
 import SearchResults from './search_results';
+import { useSearchGroups } from './use_search_groups';
 
 const EMPTY_CRITERIA = { query: '', isFlaggedOnly: false, isUncheckedOnly: false };
 const FILTERS = [
@@ -29,10 +30,7 @@ export default function SearchPage() {
     const hasFilter = criteria.isFlaggedOnly || criteria.isUncheckedOnly;
     const isSearching = isFullyLoaded && (hasFilter || criteria.query.trim() !== '');
 
-    const groups = useMemo(
-        () => (isSearching ? searchPads(notebook, criteria) : []),
-        [notebook, criteria, isSearching],
-    );
+    const groups = useSearchGroups(isSearching ? criteria : null);
     const matchCount = groups.reduce((sum, group) => sum + group.lines.length, 0);
     const countText = matchCount === 0 ? 'No matches' : formatCount(matchCount, 'match', 'matches');
     useAnnouncement(isSearching ? countText : null);
