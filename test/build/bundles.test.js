@@ -28,6 +28,10 @@ for (const platform of ['android', 'ios']) {
             assert.ok(bundle.sourcePaths.includes('/device/create_device_services.js'));
         });
 
+        test('contains only the icon font and two weights of two text fonts', () => {
+            assert.equal(bundle.fontCount, 5);
+        });
+
         test('contains no code from dev/, test/ or bench/', () => {
             const unexpectedPaths = bundle.sourcePaths.filter((sourcePath) =>
                 /^\/(dev|test|bench)\//.test(sourcePath),

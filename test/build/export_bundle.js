@@ -14,6 +14,7 @@ function exportBundle(platform) {
         bytecode: readOutput(bundle),
         sourcePaths: JSON.parse(readOutput(`${bundle}.map`)).sources,
         assetCount: assets.length,
+        fontCount: assets.filter((asset) => asset.ext === 'ttf').length,
         assetByteCount: assets.reduce((sum, asset) => sum + readOutput(asset.path).length, 0),
     };
 }
