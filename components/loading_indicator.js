@@ -1,19 +1,24 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../theme/use_theme';
+import Caption from './caption';
 
 export default function LoadingIndicator({ label }) {
     const { colors } = useTheme();
     return (
-        <ActivityIndicator
-            accessible
-            aria-label={label}
-            color={colors.accent}
-            style={styles.indicator}
-        />
+        <View style={styles.container}>
+            <ActivityIndicator accessible aria-label={label} color={colors.accent} />
+            <Caption aria-hidden>{label}</Caption>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    indicator: { flexGrow: 1, padding: 32 },
+    container: {
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 12,
+        padding: 32,
+    },
 });

@@ -29,6 +29,11 @@ body #root {
     user-select: text;
 }
 
+/* Paper focuses the first item of each menu that it opens. */
+#root [role='menuitem'] {
+    outline: none;
+}
+
 .system-overlay {
     position: absolute;
     inset: 0;

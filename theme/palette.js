@@ -8,6 +8,8 @@ const BLACK = '#000000';
 const WHITE = '#FFFFFF';
 const TEXT_CONTRAST = 4.5;
 const CONTROL_CONTRAST = 3;
+// Of black or white on a derived surface. The margin over TEXT_CONTRAST lets an accent keep its hue.
+const SURFACE_CONTRAST = 6;
 const ADJUSTMENT_STEP_COUNT = 25;
 
 function mixColors(baseColor, addedColor, ratio) {
@@ -52,7 +54,7 @@ export function createPalette({ accentColor, bgColor }) {
     const visibleAccent = ensureContrast(accentColor, foregroundLimit, [bgColor], CONTROL_CONTRAST);
 
     const createSurface = (color) =>
-        ensureContrast(color, isDark ? BLACK : WHITE, [foregroundLimit], TEXT_CONTRAST);
+        ensureContrast(color, isDark ? BLACK : WHITE, [foregroundLimit], SURFACE_CONTRAST);
     const header = createSurface(getHeaderColor(bgColor, visibleAccent, isDark));
     const tint = createSurface(tintColor(bgColor, visibleAccent, 0.18));
     const highlight = createSurface(tintColor(bgColor, visibleAccent, 0.11));

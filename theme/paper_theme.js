@@ -8,6 +8,8 @@ const PAPER_FONTS = configureFonts({ config: { ...FONTS.sans.regular, letterSpac
 export function createPaperTheme({ colors, isDark, motionDurationMs }) {
     const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
     const elevationLevels = Object.keys(baseTheme.colors.elevation);
+    // A shadow does not show on a dark background.
+    const menuColor = isDark ? colors.highlight : colors.background;
     return {
         ...baseTheme,
         fonts: PAPER_FONTS,
@@ -27,9 +29,7 @@ export function createPaperTheme({ colors, isDark, motionDurationMs }) {
             outlineVariant: colors.divider,
             error: colors.error,
             backdrop: colors.backdrop,
-            elevation: Object.fromEntries(
-                elevationLevels.map((level) => [level, colors.background]),
-            ),
+            elevation: Object.fromEntries(elevationLevels.map((level) => [level, menuColor])),
         },
     };
 }

@@ -1,18 +1,19 @@
 import { Animated, StyleSheet } from 'react-native';
 
+import { getLineLabel } from '../../model/display_text';
 import { TOUCH_TARGET } from '../../theme/metrics';
 import { useStyles } from '../../theme/use_theme';
 import { useToggleAnimation } from '../hooks/use_toggle_animation';
 import Icon from '../icon';
 import Touchable from '../touchable';
 
-export default function LineCheckbox({ line, label, onPress }) {
+export default function LineCheckbox({ line, onPress }) {
     const styles = useStyles(createStyles);
     const opacity = useToggleAnimation(line.checked, line.id);
     return (
         <Touchable
             role="checkbox"
-            aria-label={label}
+            aria-label={getLineLabel(line)}
             aria-checked={line.checked}
             disabled={!onPress}
             onPress={onPress}

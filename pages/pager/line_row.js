@@ -25,11 +25,12 @@ export default memo(function LineRow({ pad, lineId }) {
     // FlashList keeps the cell of a deleted line for one more render.
     if (!line) return null;
 
+    function editLine(tapOffset) {
+        pagerStore.setState({ movingLineId: null });
+        pad.editor.openLine(lineId, tapOffset);
+    }
+
     const textButtonProps = {
-        onPress: () => {
-            pagerStore.setState({ movingLineId: null });
-            pad.editor.openLine(lineId);
-        },
         delayLongPress: LONG_PRESS_DELAY_MS,
         onLongPress: ({ nativeEvent: { pageX, pageY } }) =>
             pagerStore.setState({ lineMenu: { lineId, anchor: { x: pageX, y: pageY } } }),
@@ -44,7 +45,8 @@ export default memo(function LineRow({ pad, lineId }) {
             isEditing={isEditing}
             isHighlighted={isSearchResult || isActionTarget}
             isMarked={isLastFocused && !isEditing}
-            textButtonProps={isReadOnly ? undefined : textButtonProps}
+            textButtonProps={textButtonProps}
+            onEdit={isReadOnly ? undefined : editLine}
             onToggleChecked={isReadOnly ? undefined : () => pad.actions.toggleChecked(lineId)}
             onToggleCollapsed={() => pad.actions.toggleCollapsed(lineId)}
         />

@@ -4,7 +4,7 @@ import { findVisibleRowIndex } from '../../model/line_tree';
 import { createCursorSelection } from '../../model/text_change';
 import { createStaleInputTracker } from './stale_input_tracker';
 
-const END_OF_TEXT = createCursorSelection(Infinity);
+const END_OF_TEXT = Infinity;
 
 /**
  * The state of a pad's one text input: an `InputState`, plus `isOpen` and `bindCount`. The input
@@ -51,15 +51,17 @@ export function createEditorStore({ padStore, edits }, { haptics }) {
         bindLine(lineId, createCursorSelection(offset), options);
     }
 
-    /** The last focused line resumes at its stored selection, any other at its end. */
-    function openLine(lineId) {
+    /** The last focused line resumes at its stored selection, any other at `offset`. */
+    function openLine(lineId, offset = END_OF_TEXT) {
         if (!edits.isEditable()) return;
         const { focusedLineId, selectionStart, selectionEnd } = padStore.getState().record;
         padStore.highlightLine(null);
         padStore.revealLine(lineId);
         bindLine(
             lineId,
-            lineId === focusedLineId ? { start: selectionStart, end: selectionEnd } : END_OF_TEXT,
+            lineId === focusedLineId
+                ? { start: selectionStart, end: selectionEnd }
+                : createCursorSelection(offset),
         );
         setState({ isOpen: true });
         haptics.playLight();
@@ -86,7 +88,8 @@ export function createEditorStore({ padStore, edits }, { haptics }) {
         const { isOpen, lineId } = getState();
         const isOpenLineDeleted = isOpen && !padStore.getLine(lineId);
         if (cursor) bindCursor(cursor);
-        else if (isOpenLineDeleted && affectedLineId) bindLine(affectedLineId, END_OF_TEXT);
+        else if (isOpenLineDeleted && affectedLineId)
+            bindCursor({ lineId: affectedLineId, offset: END_OF_TEXT });
         closeIfHidden();
     }
 

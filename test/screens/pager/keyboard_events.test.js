@@ -1,3 +1,5 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import { recordSqlCalls } from '../../support/sql_interceptor';
 import { createTemporaryDevice } from '../../support/temporary_device';
 import { launchApp, setAppState, settleApp } from '../support/launch_app';
@@ -37,6 +39,22 @@ test('a tapped line reaches the native input with the cursor at its end', async 
     const { input } = await startEditing(['Buy milk']);
 
     expect(input.getMarkedText()).toBe('Buy milk|');
+});
+
+test('a tap on a word puts the cursor after that word', async () => {
+    const { input } = await startEditing(['Buy oat milk', 'Bins']);
+    const text = screen.getByText('Buy oat milk');
+    fireEvent(text, 'textLayout', {
+        nativeEvent: { lines: [{ text: 'Buy oat milk', x: 0, y: 0, width: 120 }] },
+    });
+
+    fireEvent.press(text, {
+        target: text.parent.instance,
+        nativeEvent: { locationX: 50, locationY: 24 },
+    });
+    await input.deliverCommands();
+
+    expect(input.getMarkedText()).toBe('Buy oat| milk');
 });
 
 test('Enter hands the text after the cursor to the native input', async () => {
