@@ -54,7 +54,11 @@ export function buildJoinLine(context, lineId) {
     if (text.length > MAX_LINE_LENGTH) return null;
 
     // Deleting an empty sibling instead of the line lets the text keep its checkbox and flag.
-    if (lineAbove.text === '' && line.text !== '' && lineAbove.parentId === line.parentId) {
+    const isSiblingEmpty =
+        lineAbove.parentId === line.parentId &&
+        lineAbove.text === '' &&
+        !hasSubnotes(tree, lineAbove.id);
+    if (isSiblingEmpty && line.text !== '') {
         return createOperation({ deletes: [lineAbove.id], cursor: { lineId, offset: 0 } });
     }
     const cursor = { lineId: lineAbove.id, offset: lineAbove.text.length };

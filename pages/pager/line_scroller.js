@@ -84,10 +84,11 @@ export function createLineScroller(pad, listRef) {
     function recordScrollOffset(offset) {
         const scrollOffset = Math.max(offset, 0);
         const rowIndex = listRef.current?.getFirstVisibleIndex();
-        const layout = listRef.current?.getLayout(rowIndex);
         const anchorLineId = pad.getState().tree.rowIds[rowIndex];
-        if (!layout || !anchorLineId) return;
-        pad.updateViewState({ scrollOffset, anchorLineId, anchorOffset: scrollOffset - layout.y });
+        const anchorOffset = scrollOffset - listRef.current?.getLayout(rowIndex)?.y;
+        if (anchorLineId && Number.isFinite(anchorOffset)) {
+            pad.updateViewState({ scrollOffset, anchorLineId, anchorOffset });
+        }
     }
 
     /** A scroll request that came first, from an app shortcut, takes precedence. */

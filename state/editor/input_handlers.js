@@ -1,7 +1,7 @@
 import { buildAppendLines } from '../../model/edits/insert_edits';
 import { buildJoinLine } from '../../model/edits/text_edits';
 import { parseTextLines } from '../../formats/text_format';
-import { createTextChange, findTextChange, getSelectionAfter } from '../../model/text_change';
+import { createTextChange, getSelectionAfter } from '../../model/text_change';
 import { createBackspaceDetector } from './backspace_detector';
 import { buildTextChange, isInlineChange } from './build_text_change';
 

@@ -20,6 +20,11 @@ test.each([
         expected: ['Shop milk', '  Rice'],
     },
     {
+        title: 'keeps the collapsed subnotes of an empty line above',
+        lines: [{ text: '', collapsed: true, subnotes: ['Rice'] }, 'milk'],
+        expected: ['milk', '  Rice'],
+    },
+    {
         title: 'joins a first subnote to its parent',
         lines: [{ text: 'Buy ', subnotes: ['milk', 'Rice'] }],
         expected: ['Buy milk', '  Rice'],
