@@ -45,7 +45,7 @@ export default function Button({
         >
             <View style={styles.content}>
                 {isPending ? (
-                    <ActivityIndicator aria-label="Working" color={colors[labelColor]} />
+                    <ActivityIndicator accessibilityLabel="Working" color={colors[labelColor]} />
                 ) : (
                     icon && <Icon name={icon} color={labelColor} />
                 )}

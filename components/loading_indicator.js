@@ -7,7 +7,7 @@ export default function LoadingIndicator({ label }) {
     const { colors } = useTheme();
     return (
         <View style={styles.container}>
-            <ActivityIndicator accessible aria-label={label} color={colors.accent} />
+            <ActivityIndicator accessible accessibilityLabel={label} color={colors.accent} />
             <Caption aria-hidden>{label}</Caption>
         </View>
     );

@@ -1,6 +1,9 @@
-import { Platform, StyleSheet, View } from 'react-native';
 import { useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { selectIsContentHidden } from '../state/app_lock_store';
+import { useNotebook } from '../state/notebook_context';
 import { useServices } from '../state/services_context';
 import { MIN_TOUCH_TARGET, RADIUS, TOUCH_TARGET } from '../theme/metrics';
 import { useTheme } from '../theme/use_theme';
@@ -39,6 +42,7 @@ export default function MenuButton({ label, icon = 'dots-vertical', iconColor, i
     const { MenuView } = useServices();
     const { colors, isDark } = useTheme();
     const [isOpen, setIsOpen] = useState(false);
+    const isContentHidden = useStore(useNotebook().appLock, selectIsContentHidden);
 
     function selectItem({ nativeEvent }) {
         setIsOpen(false);
@@ -48,6 +52,8 @@ export default function MenuButton({ label, icon = 'dots-vertical', iconColor, i
 
     return (
         <MenuView
+            // Remounting closes a native menu, which would otherwise stay above the lock screen.
+            key={isContentHidden}
             actions={items.map((item) => convertToNativeAction(item, colors))}
             isAnchoredToRight
             themeVariant={isDark ? 'dark' : 'light'}

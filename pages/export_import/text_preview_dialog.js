@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import Button from '../../components/button';
 import ButtonRow from '../../components/button_row';
 import Caption from '../../components/caption';
@@ -6,16 +8,23 @@ import ErrorText from '../../components/error_text';
 import { useTask } from '../../components/hooks/use_task';
 import DraftLines from '../../components/line/draft_lines';
 import { formatCount } from '../../model/display_text';
+import { createSnippet } from '../../model/search';
 import { useNotebook, usePadProperties } from '../../state/notebook_context';
 import PadSelector from './pad_selector';
 
-const MAX_PREVIEW_LINE_COUNT = 7;
+// Fewer rows keep the buttons in view in a window that is shorter than this.
+const MIN_TALL_WINDOW_HEIGHT = 660;
+
+function shortenDraft(draft) {
+    return { ...draft, text: createSnippet(draft.text, '').after };
+}
 
 export default function TextPreviewDialog({ fileName, drafts, pad, onChangePad, onClose }) {
     const { toast } = useNotebook();
     const { name, readOnly } = usePadProperties(pad);
     const countText = formatCount(drafts.length, 'line');
-    const hiddenCount = drafts.length - MAX_PREVIEW_LINE_COUNT;
+    const previewCount = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT ? 4 : 7;
+    const hiddenCount = drafts.length - previewCount;
 
     const appending = useTask(
         () => {
@@ -32,7 +41,7 @@ export default function TextPreviewDialog({ fileName, drafts, pad, onChangePad, 
             isPending={appending.isPending}
             onDismiss={onClose}
         >
-            <DraftLines drafts={drafts.slice(0, MAX_PREVIEW_LINE_COUNT)} />
+            <DraftLines drafts={drafts.slice(0, previewCount).map(shortenDraft)} />
             {hiddenCount > 0 && <Caption>And {formatCount(hiddenCount, 'more line')}.</Caption>}
             <Caption>They go at the end of:</Caption>
             <PadSelector value={pad.id} onChange={onChangePad} />

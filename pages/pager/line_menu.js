@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Menu } from 'react-native-paper';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../../components/app_text';
 import DividedList from '../../components/divided_list';
+import { useBackButton } from '../../components/hooks/use_back_button';
 import Icon from '../../components/icon';
 import { useModalOverlay } from '../../components/overlay_host';
 import Touchable from '../../components/touchable';
@@ -26,7 +27,9 @@ export default function LineMenu({ pad, lineId, anchor }) {
     const pagerStore = usePagerStore();
     const actions = useLineActions(pad, pad.getLine(lineId));
     const { x, y, width } = useMenuFrame(anchor, actions.length);
-    const closeMenu = () => pagerStore.setState({ lineMenu: null });
+    const closeMenu = useCallback(() => pagerStore.setState({ lineMenu: null }), [pagerStore]);
+    // Paper's Menu closes on Back, but lets the event through to the screen behind it.
+    useBackButton(true, closeMenu);
     useModalOverlay();
     useEffect(() => haptics.playLight(), [haptics]);
 

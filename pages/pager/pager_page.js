@@ -32,7 +32,7 @@ export default function PagerPage() {
     const pad = useActivePad();
     const [pagerStore] = useState(createPagerStore);
     const lineMenu = useStore(pagerStore, (state) => state.lineMenu);
-    useAppShortcut();
+    useAppShortcut(pagerStore);
 
     const pageProgress = useSharedValue(PAD_IDS.indexOf(pad.id));
     const themesByPadId = usePadThemes();

@@ -6,7 +6,7 @@ import { selectIsContentHidden } from '../../state/app_lock_store';
 import { useNotebook } from '../../state/notebook_context';
 
 /** Opens the pad of an app shortcut with a new line, once the pads are loaded and unlocked. */
-export function useAppShortcut() {
+export function useAppShortcut(pagerStore) {
     const navigation = useNavigation();
     const notebook = useNotebook();
     const padId = useStore(notebook, (state) => (state.isFullyLoaded ? state.shortcutPadId : null));
@@ -15,8 +15,9 @@ export function useAppShortcut() {
     useEffect(() => {
         if (padId === null || isContentHidden) return;
         notebook.setState({ shortcutPadId: null });
+        pagerStore.setState(pagerStore.getInitialState());
         navigation.popTo('Pager');
         notebook.activatePad(padId);
         notebook.getPad(padId).actions.addLine();
-    }, [navigation, notebook, padId, isContentHidden]);
+    }, [navigation, notebook, pagerStore, padId, isContentHidden]);
 }

@@ -5,6 +5,7 @@ import Caption from '../../components/caption';
 import Icon from '../../components/icon';
 import Touchable from '../../components/touchable';
 import { getLineLabel } from '../../model/display_text';
+import { isLineChecked } from '../../model/lines';
 import { createSnippet } from '../../model/search';
 import { TOUCH_TARGET } from '../../theme/metrics';
 import { useStyles } from '../../theme/use_theme';
@@ -20,7 +21,7 @@ export default function ResultRow({ line, parent, query, onPress }) {
             style={styles.row}
         >
             <View style={styles.texts}>
-                <AppText>
+                <AppText style={isLineChecked(line) && styles.checkedText}>
                     {before}
                     <AppText variant="bodyBold" color="accent" style={styles.match}>
                         {match}
@@ -44,5 +45,6 @@ const createStyles = ({ colors }) =>
             paddingVertical: 10,
         },
         texts: { flex: 1 },
+        checkedText: { color: colors.mutedText, textDecorationLine: 'line-through' },
         match: { borderRadius: 4, backgroundColor: colors.tint },
     });
