@@ -37,7 +37,9 @@ export const MIGRATIONS = [
         PRIMARY KEY (padId, id),
         FOREIGN KEY (padId, parentId) REFERENCES lines (padId, id) DEFERRABLE INITIALLY DEFERRED
     ) WITHOUT ROWID;
-    CREATE INDEX linesByParent ON lines (padId, parentId) WHERE parentId IS NOT NULL;
+    -- Each entry includes the primary key. With padId listed too, the foreign key check ignores
+    -- this index and scans the pad for each deleted line.
+    CREATE INDEX linesByParent ON lines (parentId) WHERE parentId IS NOT NULL;
 
     CREATE TABLE history (
         id INTEGER PRIMARY KEY,

@@ -26,10 +26,12 @@ function defineTable(name, keyColumns, columnsByType) {
     return {
         name,
         keyColumns,
+        // jsonb() parses each record once for all of its columns.
         // Without a WHERE clause, SQLite parses ON CONFLICT as a join constraint.
         upsertSql: `INSERT INTO ${name} (${columns.join()})
+            WITH records AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
             SELECT ${columns.map((column) => `value ->> '${column}'`).join()}
-            FROM json_each(?) WHERE true
+            FROM records WHERE true
             ON CONFLICT (${keyColumns.join()})
             DO UPDATE SET ${valueColumns.map((column) => `${column} = excluded.${column}`).join()}`,
         deleteSql: `DELETE FROM ${name} WHERE (${keyColumns.join()}) IN

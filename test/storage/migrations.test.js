@@ -81,3 +81,16 @@ test('a backup with a newer schema is refused and left unchanged', async () => {
     await expect(reading).rejects.toMatchObject({ code: ErrorCode.SCHEMA_UNSUPPORTED });
     expect(hashFiles(device)[backup.filePath]).toBe(hashBefore);
 });
+
+test('deleting a line finds its subnotes through an index, without a scan of the pad', async () => {
+    const { device } = await openTestNotebook();
+
+    const plan = await queryFile(
+        device,
+        "EXPLAIN QUERY PLAN DELETE FROM lines WHERE padId = 1 AND id = ''",
+    );
+
+    expect(plan.map((step) => step.detail)).toContainEqual(
+        expect.stringContaining('linesByParent'),
+    );
+});
