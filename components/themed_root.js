@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+import { ThemeProvider as PaperThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
 
 import { useServices } from '../state/services_context';
 import { createPaperTheme } from '../theme/paper_theme';
@@ -10,7 +10,8 @@ import { RootThemeContext } from '../theme/use_theme';
 /** Applies `theme` to the app's components, to Paper's and to the system's, and ends the splash. */
 export default function ThemedRoot({ theme, children }) {
     const { systemUi } = useServices();
-    const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
+    const baseTheme = usePaperTheme();
+    const paperTheme = useMemo(() => createPaperTheme(baseTheme, theme), [baseTheme, theme]);
     const backgroundColor = theme.colors.header;
 
     useEffect(() => {

@@ -1,17 +1,20 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 
 import { FONTS } from './typography';
 
 const PAPER_FONTS = configureFonts({ config: { ...FONTS.sans.regular, letterSpacing: 0 } });
 
-/** Translates a `Theme` for the components of react-native-paper. */
-export function createPaperTheme({ colors, isDark, motionDurationMs }) {
-    const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+/**
+ * Translates a `Theme` for the components of react-native-paper. `baseTheme` comes from Paper's
+ * `useTheme`, because an import of `MD3LightTheme` adds every Paper component to the bundle.
+ */
+export function createPaperTheme(baseTheme, { colors, isDark, motionDurationMs }) {
     const elevationLevels = Object.keys(baseTheme.colors.elevation);
     // A shadow does not show on a dark background.
     const menuColor = isDark ? colors.highlight : colors.background;
     return {
         ...baseTheme,
+        dark: isDark,
         fonts: PAPER_FONTS,
         animation: { scale: motionDurationMs === 0 ? 0 : 1 },
         colors: {

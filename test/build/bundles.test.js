@@ -32,6 +32,14 @@ for (const platform of ['android', 'ios']) {
             assert.equal(bundle.fontCount, 5);
         });
 
+        test('omits the Paper index, which imports every Paper component', () => {
+            const unexpectedPaths = bundle.sourcePaths.filter((sourcePath) =>
+                sourcePath.endsWith('/react-native-paper/lib/module/index.js'),
+            );
+
+            assert.deepEqual(unexpectedPaths, []);
+        });
+
         test('contains no code from dev/, test/ or bench/', () => {
             const unexpectedPaths = bundle.sourcePaths.filter((sourcePath) =>
                 /^\/(dev|test|bench)\//.test(sourcePath),
