@@ -12,7 +12,8 @@ export default function App({ services }) {
         <ServicesContext value={services}>
             <GestureHandlerRootView>
                 <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-                    <KeyboardProvider>
+                    {/* Preloading can flash the iOS keyboard over the splash screen. */}
+                    <KeyboardProvider preload={false}>
                         <LaunchGate>
                             <Navigator />
                         </LaunchGate>

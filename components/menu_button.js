@@ -60,6 +60,10 @@ export default function MenuButton({ label, icon = 'dots-vertical', iconColor, i
             onOpenMenu={() => setIsOpen(true)}
             onCloseMenu={() => setIsOpen(false)}
             onPressAction={selectItem}
+            // On iOS the menu view itself is the accessibility element.
+            {...Platform.select({
+                ios: { accessibilityRole: 'button', accessibilityLabel: label },
+            })}
         >
             <View
                 accessible

@@ -42,7 +42,7 @@ export function createTextChange(text, selection, insertedText) {
 }
 
 export function getChangeSize({ insertedText, removedLength }) {
-    return insertedText.length + removedLength;
+    return Math.max(insertedText.length, removedLength);
 }
 
 // Both compare code points, so that neither result ends inside a surrogate pair.

@@ -6,6 +6,10 @@ import { createLine } from './edit_context';
 
 /** @typedef {{parentId: ?string, index: number}} Position An index among a parent's children. */
 
+export function getPositionOf(tree, line) {
+    return { parentId: line.parentId, index: findSiblingIndex(tree, line) };
+}
+
 export function getPositionAfter(tree, line) {
     return { parentId: line.parentId, index: findSiblingIndex(tree, line) + 1 };
 }

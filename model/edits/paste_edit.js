@@ -3,42 +3,57 @@ import { getLine } from '../line_tree';
 import { EMPTY_DRAFT } from '../lines';
 import { createOperation } from '../operations';
 import { createPatch } from './edit_context';
-import { buildInsertLines } from './insert_edits';
+import { buildInsertLines, getPositionOf } from './insert_edits';
 import { getPositionBelow } from './text_edits';
 
 /**
- * Replaces a line's text with several lines. The first of `drafts` stays in the line itself.
- * `suffix`, the text after the cursor, follows the last.
+ * Replaces a line's text with several lines. The first of `drafts` starts with the text before the
+ * cursor, and `suffix`, the text after it, follows the last. The line's markers and subnotes stay
+ * with the start of its text.
  */
 export function buildPasteLines(context, lineId, drafts, suffix) {
     const line = getLine(context.tree, lineId);
-    const [firstDraft, ...newDrafts] = appendSuffix(inheritCheckbox(line, drafts), suffix).flatMap(
-        splitLongDraft,
+    const allDrafts = appendSuffix(drafts, suffix).flatMap(splitLongDraft);
+    const isBeforeText =
+        suffix !== '' && suffix === line.text && allDrafts.length === drafts.length;
+    // Plain lines pasted or dictated into a checklist continue it, as Enter does.
+    const shouldInherit =
+        line.hasCheckbox && drafts.length > 1 && !drafts.some((draft) => draft.hasCheckbox);
+    const newDrafts = (isBeforeText ? allDrafts.slice(0, -1) : allDrafts.slice(1)).map((draft) =>
+        shouldInherit ? { ...draft, hasCheckbox: true } : draft,
     );
 
-    const positionBelow = getPositionBelow(context.tree, line);
-    const subnoteCount = positionBelow.parentId === null ? countLeadingSubnotes(newDrafts) : 0;
-    const insertions = [
-        buildInsertLines(context, { parentId: lineId, index: 0 }, newDrafts.slice(0, subnoteCount)),
-        buildInsertLines(context, positionBelow, newDrafts.slice(subnoteCount)),
-    ];
+    const linePatch = createLinePatch(context, lineId, allDrafts.at(isBeforeText ? -1 : 0));
+    const insertions = isBeforeText
+        ? [buildInsertLines(context, getPositionOf(context.tree, line), newDrafts)]
+        : buildInsertionsBelow(context, line, newDrafts);
     const inserts = insertions.flatMap((insertion) => insertion.inserts);
-    const linePatch = createPatch(context, lineId, {
-        text: firstDraft.text,
-        ...(firstDraft.hasCheckbox && { hasCheckbox: true, checked: firstDraft.checked }),
-        ...(firstDraft.flagged && { flagged: true }),
-    });
     return createOperation({
         inserts,
         patches: [linePatch, ...insertions.flatMap((insertion) => insertion.patches)],
-        cursor: findCursorBeforeSuffix([linePatch, ...inserts], suffix),
+        cursor: findCursorBeforeSuffix(
+            isBeforeText ? [linePatch] : [linePatch, ...inserts],
+            suffix,
+        ),
     });
 }
 
-/** Plain lines pasted or dictated into a checklist continue it, as Enter does. */
-function inheritCheckbox(line, drafts) {
-    if (!line.hasCheckbox || drafts.some((draft) => draft.hasCheckbox)) return drafts;
-    return drafts.map((draft, index) => (index === 0 ? draft : { ...draft, hasCheckbox: true }));
+function createLinePatch(context, lineId, { text, hasCheckbox, checked, flagged }) {
+    return createPatch(context, lineId, {
+        text,
+        ...(hasCheckbox && { hasCheckbox, checked }),
+        ...(flagged && { flagged }),
+    });
+}
+
+/** Leading subnotes go under `line`, and the other drafts below them. */
+function buildInsertionsBelow(context, line, drafts) {
+    const position = getPositionBelow(context.tree, line);
+    const subnoteCount = position.parentId === null ? countLeadingSubnotes(drafts) : 0;
+    return [
+        buildInsertLines(context, { parentId: line.id, index: 0 }, drafts.slice(0, subnoteCount)),
+        buildInsertLines(context, position, drafts.slice(subnoteCount)),
+    ];
 }
 
 function appendSuffix(drafts, suffix) {

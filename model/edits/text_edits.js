@@ -1,9 +1,9 @@
 import { MAX_LINE_LENGTH } from '../limits';
-import { findRowIndex, findSiblingIndex, getChildIds, getLine, hasSubnotes } from '../line_tree';
+import { findRowIndex, getChildIds, getLine, hasSubnotes } from '../line_tree';
 import { EMPTY_DRAFT } from '../lines';
 import { createOperation } from '../operations';
 import { createPatch } from './edit_context';
-import { buildInsertLines, buildStartLine, getPositionAfter } from './insert_edits';
+import { buildInsertLines, buildStartLine, getPositionAfter, getPositionOf } from './insert_edits';
 import { buildOutdentLine } from './move_edits';
 
 export function buildSetText(context, lineId, text, cursorOffset) {
@@ -32,8 +32,7 @@ export function buildSplitLine(context, lineId, prefix, suffix) {
 
     const draft = { ...EMPTY_DRAFT, hasCheckbox: line.hasCheckbox };
     if (prefix === '' && suffix !== '') {
-        const position = { parentId: line.parentId, index: findSiblingIndex(tree, line) };
-        const insertion = buildInsertLines(context, position, [draft]);
+        const insertion = buildInsertLines(context, getPositionOf(tree, line), [draft]);
         return addTextPatch(context, { ...insertion, cursor: { lineId, offset: 0 } }, line, suffix);
     }
 

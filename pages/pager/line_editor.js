@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useLayoutEffect, useRef } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { memo, useEffect, useLayoutEffect, useRef } from 'react';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
@@ -12,6 +12,9 @@ import { useNotebook } from '../../state/notebook_context';
 import { getTextInputProps } from '../../theme/text_input_props';
 import { useTheme } from '../../theme/use_theme';
 import { usePagerStore } from './pager_store';
+
+// With "submit", Android's keyboard would show a Done key in place of Enter.
+const SUBMIT_BEHAVIOR = Platform.select({ ios: 'submit', default: 'newline' });
 
 /**
  * A pad's one text input, placed over the edited row. It stays mounted while it is closed, so the
@@ -32,11 +35,14 @@ export default memo(function LineEditor({ pad, frameStore }) {
     useBackButton(isActive, pad.editor.closeEditor);
 
     useLayoutEffect(() => {
-        const input = inputRef.current;
-        if (isActive) focusInput(input, pad.editor.getState().selection);
-        else input.blur();
+        if (isActive) focusInput(inputRef.current, pad.editor.getState().selection);
         pad.input.handleInputRendered();
     }, [pad, isActive, bindCount]);
+
+    // Runs after another pad's editor has taken the focus, so the keyboard does not close between.
+    useEffect(() => {
+        if (!isActive) inputRef.current.blur();
+    }, [isActive]);
 
     const setEditorTouched = (isEditorTouched) => pagerStore.setState({ isEditorTouched });
 
@@ -60,7 +66,7 @@ export default memo(function LineEditor({ pad, frameStore }) {
                 value={text}
                 readOnly={isReadOnly}
                 multiline
-                submitBehavior="submit"
+                submitBehavior={SUBMIT_BEHAVIOR}
                 scrollEnabled={false}
                 allowFontScaling={false}
                 {...getTextInputProps(theme)}

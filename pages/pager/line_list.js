@@ -45,7 +45,7 @@ export default memo(function LineList({ pad }) {
             ListFooterComponent={footer}
             ListFooterComponentStyle={GROW_STYLE}
             contentContainerStyle={GROW_STYLE}
-            keyboardShouldPersistTaps="handled"
+            keyboardShouldPersistTaps="always"
             scrollEventThrottle={16}
             // Android runs the focus command before it moves the editor, and would scroll to the old row.
             scrollsChildToFocus={false}

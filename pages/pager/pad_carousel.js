@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { I18nManager } from 'react-native';
 import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Carousel } from 'react-native-reanimated-carousel';
@@ -36,9 +36,13 @@ export default function PadCarousel({ width, pageProgress }) {
     const scrollOffset = useSharedValue(-activeIndex * width);
 
     // The carousel's own scrollTo ignores a target that is less than half a page away.
+    const scrollToPage = useEffectEvent((index) =>
+        scrollOffset.set(withTiming(-index * width, { duration })),
+    );
+    // Not on a change of `width`: the carousel rescales the offset itself.
     useEffect(() => {
-        scrollOffset.set(withTiming(-activeIndex * width, { duration }));
-    }, [scrollOffset, activeIndex, width, duration]);
+        scrollToPage(activeIndex);
+    }, [activeIndex]);
 
     const configurePanGesture = useCallback(
         (gesture) => {

@@ -46,9 +46,9 @@ export function createBackspaceDetector(clock, onBackspaceAtStart) {
         }
     }
 
-    /** An insertion comes from the next key, so it does not disprove a pending Backspace. */
-    function recordTextChange({ isInsertion }) {
-        if (isInsertion) confirmPendingBackspace();
+    /** One added character is the next key. Any other change disproves a pending Backspace. */
+    function recordTextChange(addedLength) {
+        if (addedLength === 1) confirmPendingBackspace();
         else cancelPendingBackspace();
         pairEvent('change');
     }

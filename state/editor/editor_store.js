@@ -51,18 +51,22 @@ export function createEditorStore({ padStore, edits }, { haptics }) {
         bindLine(lineId, createCursorSelection(offset), options);
     }
 
-    /** The last focused line resumes at its stored selection, any other at `offset`. */
-    function openLine(lineId, offset = END_OF_TEXT) {
-        if (!edits.isEditable()) return;
+    /** The last focused line resumes at its stored selection after a restart, wherever it is tapped. */
+    function getOpeningSelection(lineId, tapOffset) {
         const { focusedLineId, selectionStart, selectionEnd } = padStore.getState().record;
+        const isFirstOpening = getState().lineId === null;
+        const shouldResume =
+            lineId === focusedLineId && (isFirstOpening || tapOffset === undefined);
+        return shouldResume
+            ? { start: selectionStart, end: selectionEnd }
+            : createCursorSelection(tapOffset ?? END_OF_TEXT);
+    }
+
+    function openLine(lineId, tapOffset) {
+        if (!edits.isEditable()) return;
         padStore.highlightLine(null);
         padStore.revealLine(lineId);
-        bindLine(
-            lineId,
-            lineId === focusedLineId
-                ? { start: selectionStart, end: selectionEnd }
-                : createCursorSelection(offset),
-        );
+        bindLine(lineId, getOpeningSelection(lineId, tapOffset));
         setState({ isOpen: true });
         haptics.playLight();
     }

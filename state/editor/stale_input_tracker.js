@@ -12,6 +12,15 @@ export const STALE_INPUT_TIMEOUT_MS = 200;
  * @property {Selection} selection
  */
 
+/** Whether `change` replaces text that was not selected, as autocorrection and dictation do. */
+function isRewrite({ input: { selection }, change }) {
+    return change.insertedText !== '' && change.removedLength > selection.end - selection.start;
+}
+
+function isInsertion({ change }) {
+    return change.removedLength === 0;
+}
+
 /**
  * Native code ignores a text from JavaScript that is older than its own last event. A key typed
  * right after Enter therefore arrives inside the previous line's text. This tracker keeps each
@@ -19,19 +28,31 @@ export const STALE_INPUT_TIMEOUT_MS = 200;
  */
 export function createStaleInputTracker() {
     let staleInputs = [];
-    let expiryTimer = null;
+    let hasTimedOut = false;
+    let timer = null;
 
     function setStaleInputs(inputs) {
-        clearTimeout(expiryTimer);
+        clearTimeout(timer);
         staleInputs = inputs;
+        hasTimedOut = false;
     }
 
     /** Call once the replacement text has been rendered. */
-    function startExpiry() {
-        clearTimeout(expiryTimer);
-        if (staleInputs.length > 0) {
-            expiryTimer = setTimeout(() => setStaleInputs([]), STALE_INPUT_TIMEOUT_MS);
-        }
+    function startTimeout() {
+        clearTimeout(timer);
+        if (staleInputs.length > 0)
+            timer = setTimeout(() => (hasTimedOut = true), STALE_INPUT_TIMEOUT_MS);
+    }
+
+    /**
+     * Before the timeout, the keyboard has had no time to rewrite the current text. After it, only
+     * a stalled device sends stale text, so that is considered only where it would prevent a rewrite.
+     */
+    function listCandidates(currentMatch, staleMatches) {
+        if (staleMatches.length === 0) return [currentMatch];
+        if (isRewrite(currentMatch))
+            return hasTimedOut ? [currentMatch, ...staleMatches.filter(isInsertion)] : staleMatches;
+        return hasTimedOut ? [currentMatch] : [currentMatch, ...staleMatches];
     }
 
     /**
@@ -39,26 +60,37 @@ export function createStaleInputTracker() {
      * forgets the others. A tie goes to `currentInput`.
      */
     function resolveTextChange(currentInput, text) {
-        const [bestMatch] = [currentInput, ...staleInputs]
-            .filter((input) => input.text !== text)
-            .map((input) => ({ input, change: findTextChange(input.text, input.selection, text) }))
-            .sort((a, b) => getChangeSize(a.change) - getChangeSize(b.change));
+        const createMatch = (input) => ({
+            input,
+            change: findTextChange(input.text, input.selection, text),
+        });
+        const staleMatches = staleInputs.filter((input) => input.text !== text).map(createMatch);
+        const candidates = listCandidates(createMatch(currentInput), staleMatches);
         setStaleInputs([]);
-        return bestMatch;
+        return candidates.sort((a, b) => getChangeSize(a.change) - getChangeSize(b.change))[0];
+    }
+
+    /** Backspace cannot change an input whose cursor is at offset 0. */
+    function recordBackspace() {
+        staleInputs = staleInputs.filter((input) => input.selection.end > 0);
     }
 
     /** Returns whether a selection event describes a stale input. */
     function resolveSelection(currentInput, selection) {
-        // Android reports the selection that JavaScript sent, which confirms the replacement.
-        if (isSameSelection(selection, currentInput.selection)) setStaleInputs([]);
+        // Android reports the selection that JavaScript sent, and a user selects a range only in
+        // text that is on screen. Either confirms the replacement.
+        const isConfirmed =
+            isSameSelection(selection, currentInput.selection) || selection.start < selection.end;
+        if (isConfirmed || hasTimedOut) setStaleInputs([]);
         return staleInputs.some((input) => isSameSelection(selection, input.selection));
     }
 
     return {
-        addStaleInput: (input) => setStaleInputs([input, ...staleInputs]),
+        addStaleInput: (input) => setStaleInputs(hasTimedOut ? [input] : [input, ...staleInputs]),
         setStaleInputs,
-        startExpiry,
+        startTimeout,
         resolveTextChange,
         resolveSelection,
+        recordBackspace,
     };
 }

@@ -68,6 +68,47 @@ describe('text that the native input sends before it has taken over a new line',
         expect(listLineTexts(pad)).toEqual(['Call the dentist', 'Bins']);
     });
 
+    test.each([
+        ['an autocorrection', 'Bnanas', 'Bananas', 'Eggs'],
+        [
+            'a dictation revision',
+            'call john about the keys',
+            'Call John about the keys',
+            'Pay rent',
+        ],
+        ['a finished composition', 'mai niu nai', '买牛奶', '给妈妈打电话'],
+    ])(
+        'applies %s to the previous line, not to the tapped one',
+        async (_, typedText, lateText, tappedText) => {
+            const { pad } = await openTestPad([typedText, tappedText]);
+            placeCursor(pad, `${typedText}|`);
+            pad.editor.openLine(findLineId(pad, tappedText));
+
+            pad.input.handleTextChange(lateText);
+
+            expect(listLineTexts(pad)).toEqual([lateText, tappedText]);
+        },
+    );
+
+    test('applies a dictation revision to the line before a dictated line break', async () => {
+        const { pad } = await openTestPad(['Buy milk']);
+        placeCursor(pad, 'Buy milk|');
+
+        ['Buy milk\n', 'Buy milk.\nCall'].forEach(pad.input.handleTextChange);
+
+        expect(listLineTexts(pad)).toEqual(['Buy milk.', 'Call']);
+    });
+
+    test('drops an autocorrection of a deleted line', async () => {
+        const { pad } = await openTestPad(['Call the dentsit']);
+        placeCursor(pad, 'Call the dentsit|');
+        pad.actions.deleteLine(findLineId(pad, 'Call the dentsit'));
+
+        pad.input.handleTextChange('Call the dentist');
+
+        expect(listLineTexts(pad)).toEqual([]);
+    });
+
     test('goes to its line after Undo', async () => {
         const { pad } = await openTestPad(['Call']);
         placeCursor(pad, 'Call|');
@@ -88,6 +129,28 @@ describe('text that the native input sends before it has taken over a new line',
 
         expect(listLineTexts(pad)).toEqual(['Bins', 'dentist']);
     });
+});
+
+test('a word deleted right after a join is deleted from the joined line', async () => {
+    const { pad } = await openTestPad(['Buy groceries', '']);
+    placeCursor(pad, '|');
+    pressBackspaceAtStart(pad);
+
+    pad.input.handleKeyPress('Backspace');
+    pad.input.handleTextChange('Buy ');
+
+    expect(listLineTexts(pad)).toEqual(['Buy ']);
+});
+
+test('after the timeout, an autocorrection applies to the tapped line', async () => {
+    const { pad } = await openTestPad(['Call', 'Call teh']);
+    placeCursor(pad, 'Call|');
+    pad.editor.openLine(findLineId(pad, 'Call teh'));
+    settleInput(pad);
+
+    pad.input.handleTextChange('Call the');
+
+    expect(listLineTexts(pad)).toEqual(['Call', 'Call the']);
 });
 
 describe('text that resembles the previous line stays on the new line', () => {

@@ -80,6 +80,17 @@ test('plain lines pasted into a checklist get checkboxes', async () => {
     expect(listOutline(pad)).toEqual(['[ ] Milk', '[ ] Rice']);
 });
 
+test('lines pasted before a line leave its markers and subnotes with it', async () => {
+    const { pad } = await openTestPad([
+        { text: 'Shop', checked: true, flagged: true, subnotes: ['Milk'] },
+    ]);
+    placeCursor(pad, '|Shop');
+
+    insertText(pad, 'Call mum\n');
+
+    expect(listOutline(pad)).toEqual(['[ ] Call mum', '[x] ⚑ Shop', '  Milk']);
+});
+
 test('a paste leaves the cursor after the pasted text', async () => {
     const { pad } = await openTestPad(['ad']);
     placeCursor(pad, 'a|d');

@@ -103,7 +103,12 @@ function pressBackspace(lines, index) {
 
 function pasteLines(lines, index, { offset, words }) {
     const [prefix, suffix] = splitText(lines[index].text, offset);
-    return splitLine(lines, index, (prefix + words.join('\n') + suffix).split('\n'));
+    const texts = (prefix + words.join('\n') + suffix).split('\n');
+    if (prefix !== '' || suffix === '') return splitLine(lines, index, texts);
+
+    const { hasCheckbox, isSubnote } = lines[index];
+    const draftsAbove = texts.slice(0, -1).map((text) => ({ text, hasCheckbox, isSubnote }));
+    return insertLines(patchLine(lines, index, { text: texts.at(-1) }), index, draftsAbove);
 }
 
 export const LINE_EDITS = {

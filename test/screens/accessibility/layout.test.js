@@ -68,6 +68,16 @@ test.each(DIALOG_STATES)(
     },
 );
 
+test('the pager header shrinks to the tabs and "Done" while the keyboard is up', async () => {
+    await launchApp();
+    await pressButton('Add line');
+
+    act(() => keyboardStore.setState({ height: KEYBOARD_HEIGHT }));
+
+    expect(screen.queryByRole('heading', { name: 'Important' })).not.toBeOnTheScreen();
+    expect(getButton('Done')).toBeOnTheScreen();
+});
+
 test('a secondary screen is padded by the side insets', async () => {
     useSafeAreaInsets.mockReturnValue({ top: 0, right: 48, bottom: 21, left: 47 });
 

@@ -167,6 +167,26 @@ test('the Backspace that Android infers before a forward deletion does not join'
     expect(await readStoredTexts(device)).toEqual(['Bins', 'ilk']);
 });
 
+test('the Backspace that Android infers before a whole word does not join', async () => {
+    const { device, input } = await startEditing(['Milk', '']);
+
+    input.emitKeyPress('Backspace');
+    input.insertText('Eggs');
+
+    expect(await readStoredTexts(device)).toEqual(['Milk', 'Eggs']);
+});
+
+test('a tapped line reaches the native input although the previous line changed late', async () => {
+    const { input } = await startEditing(['Eggs', 'Call the']);
+    await pressButton('Eggs');
+
+    input.insertText(' dentist');
+    await input.deliverCommands();
+    input.pressBackspace();
+
+    expect(input.getMarkedText()).toBe('Egg|');
+});
+
 test('the dictation placeholder is not stored', async () => {
     const { device, input } = await startEditing(['Call']);
 

@@ -37,6 +37,12 @@ export function createNativeTextInput(device, commandQueue) {
         if (Platform.OS === 'android') emitKeyPress(key);
     }
 
+    function pressEnter() {
+        const { submitBehavior } = screen.getByLabelText('Line text').props;
+        if (submitBehavior === 'newline') pressKey('Enter', () => insertText('\n'));
+        else emitEvent('submitEditing', { text: input.text });
+    }
+
     function deleteBackward() {
         const { start, end } = input.selection;
         if (end > 0) replaceRange(start === end ? start - 1 : start, end, '');
@@ -65,7 +71,7 @@ export function createNativeTextInput(device, commandQueue) {
         insertText,
         typeKeys: (text) => Array.from(text).forEach((key) => pressKey(key, () => insertText(key))),
         pressBackspace: () => pressKey('Backspace', deleteBackward),
-        pressEnter: () => emitEvent('submitEditing', { text: input.text }),
+        pressEnter,
         deliverCommands,
         getMarkedText: () =>
             `${input.text.slice(0, input.selection.end)}|${input.text.slice(input.selection.end)}`,
