@@ -42,14 +42,13 @@ function normalizeColor(hexColor) {
 function normalizeViewState(pad, linesById) {
     const anchorLine = findLineInPad(linesById, pad.anchorLineId, pad.id);
     const focusedLine = findLineInPad(linesById, pad.focusedLineId, pad.id);
-    const selectionEnd = focusedLine ? Math.min(pad.selectionEnd, focusedLine.text.length) : 0;
+    const cursorOffset = focusedLine ? Math.min(pad.cursorOffset, focusedLine.text.length) : 0;
     return {
         scrollOffset: Math.max(pad.scrollOffset, 0),
         anchorLineId: anchorLine ? anchorLine.id : null,
         anchorOffset: anchorLine ? pad.anchorOffset : 0,
         focusedLineId: focusedLine ? focusedLine.id : null,
-        selectionStart: Math.min(pad.selectionStart, selectionEnd),
-        selectionEnd,
+        cursorOffset,
     };
 }
 

@@ -85,8 +85,7 @@ export const padSchema = z.object({
     // Version 1 does not define these fields, so no value in them invalidates a file.
     anchorLineId: z.catch(z.nullable(z.string()), DEFAULT_VIEW_STATE.anchorLineId),
     anchorOffset: z.catch(z.number(), DEFAULT_VIEW_STATE.anchorOffset),
-    selectionStart: z.catch(z.int().check(z.gte(0)), DEFAULT_VIEW_STATE.selectionStart),
-    selectionEnd: z.catch(z.int().check(z.gte(0)), DEFAULT_VIEW_STATE.selectionEnd),
+    cursorOffset: z.catch(z.int().check(z.gte(0)), DEFAULT_VIEW_STATE.cursorOffset),
 });
 
 // z.compile() parses about 10 times faster, also without a JIT. Where `new Function` is

@@ -1,16 +1,6 @@
 import { LINE_BREAK_PATTERN, sanitizeLineText, splitLongText } from '../model/line_text';
 import { assertLineCount } from './limit_checks';
 
-/**
- * A line that has no id, pad or sort key yet.
- * @typedef {object} LineDraft
- * @property {string} text
- * @property {boolean} hasCheckbox
- * @property {boolean} checked
- * @property {boolean} flagged
- * @property {boolean} isSubnote Its parent is the nearest preceding draft that is not a subnote.
- */
-
 const TAB_WIDTH = 4;
 
 // Regular expression sources. A symbol is a marker only before whitespace or the end of the line.

@@ -12,8 +12,7 @@
  * @property {?string} anchorLineId The first visible line.
  * @property {number} anchorOffset The distance from the top of that line to `scrollOffset`.
  * @property {?string} focusedLineId
- * @property {number} selectionStart An offset into the text of the focused line.
- * @property {number} selectionEnd
+ * @property {number} cursorOffset An offset into the text of the focused line.
  */
 
 /**
@@ -36,8 +35,7 @@ export const DEFAULT_VIEW_STATE = {
     anchorLineId: null,
     anchorOffset: 0,
     focusedLineId: null,
-    selectionStart: 0,
-    selectionEnd: 0,
+    cursorOffset: 0,
 };
 
 export const DEFAULT_PADS = [

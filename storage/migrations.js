@@ -17,8 +17,7 @@ export const MIGRATIONS = [
         anchorLineId TEXT,
         anchorOffset REAL NOT NULL,
         focusedLineId TEXT,
-        selectionStart INTEGER NOT NULL,
-        selectionEnd INTEGER NOT NULL
+        cursorOffset INTEGER NOT NULL
     );
 
     -- Clustered by pad: reading a pad decrypts only that pad's pages.

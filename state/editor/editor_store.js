@@ -25,11 +25,7 @@ export function createEditorStore({ padStore, edits }, { haptics }) {
     function setInput(fields) {
         setState(fields);
         const { lineId, selection } = getState();
-        padStore.updateViewState({
-            focusedLineId: lineId,
-            selectionStart: selection.start,
-            selectionEnd: selection.end,
-        });
+        padStore.updateViewState({ focusedLineId: lineId, cursorOffset: selection.end });
     }
 
     /**
@@ -39,7 +35,7 @@ export function createEditorStore({ padStore, edits }, { haptics }) {
     function bindLine(lineId, { start, end }, { isContinuation = false } = {}) {
         const previous = getState();
         const { text } = padStore.getLine(lineId);
-        if (previous.lineId !== null && previous.text !== text) {
+        if (previous.isOpen && previous.text !== text) {
             staleInputTracker.addStaleInput({ ...previous, isContinuation });
         }
         if (previous.lineId !== lineId) edits.closeTypingGroup();
@@ -51,22 +47,19 @@ export function createEditorStore({ padStore, edits }, { haptics }) {
         bindLine(lineId, createCursorSelection(offset), options);
     }
 
-    /** The last focused line resumes at its stored selection after a restart, wherever it is tapped. */
-    function getOpeningSelection(lineId, tapOffset) {
-        const { focusedLineId, selectionStart, selectionEnd } = padStore.getState().record;
+    /** After a restart, the last focused line resumes at its stored cursor wherever it is tapped. */
+    function getOpeningOffset(lineId, tapOffset) {
+        const { focusedLineId, cursorOffset } = padStore.getState().record;
+        if (lineId !== focusedLineId) return tapOffset ?? END_OF_TEXT;
         const isFirstOpening = getState().lineId === null;
-        const shouldResume =
-            lineId === focusedLineId && (isFirstOpening || tapOffset === undefined);
-        return shouldResume
-            ? { start: selectionStart, end: selectionEnd }
-            : createCursorSelection(tapOffset ?? END_OF_TEXT);
+        return isFirstOpening ? cursorOffset : (tapOffset ?? cursorOffset);
     }
 
     function openLine(lineId, tapOffset) {
         if (!edits.isEditable()) return;
         padStore.highlightLine(null);
         padStore.revealLine(lineId);
-        bindLine(lineId, getOpeningSelection(lineId, tapOffset));
+        bindCursor({ lineId, offset: getOpeningOffset(lineId, tapOffset) });
         setState({ isOpen: true });
         haptics.playLight();
     }

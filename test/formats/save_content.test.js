@@ -20,8 +20,7 @@ const VIEW_STATE = {
     anchorLineId: 'a',
     anchorOffset: 5,
     focusedLineId: 'a',
-    selectionStart: 1,
-    selectionEnd: 3,
+    cursorOffset: 3,
 };
 const INVALID_ERROR = expect.objectContaining({ code: ErrorCode.SAVE_FILE_INVALID });
 
@@ -105,10 +104,10 @@ describe('view state', () => {
         );
     });
 
-    test('a selection past the end of the text is clamped', () => {
-        const pad = parseFirstPad({ focusedLineId: 'a', selectionStart: 50, selectionEnd: 60 });
+    test('a cursor past the end of the text is clamped', () => {
+        const pad = parseFirstPad({ focusedLineId: 'a', cursorOffset: 60 });
 
-        expect(pad).toMatchObject({ selectionStart: 4, selectionEnd: 4 });
+        expect(pad).toMatchObject({ cursorOffset: 4 });
     });
 
     test('a negative scrollOffset becomes 0', () => {

@@ -109,7 +109,7 @@ function isValidPad(pad, lines) {
         Object.hasOwn(THEME_COLORS, pad.theme) &&
         [pad.accentColor, pad.bgColor].every((color) => /^#[0-9A-F]{6}$/.test(color)) &&
         typeof pad.readOnly === 'boolean' &&
-        [pad.position, pad.selectionStart, pad.selectionEnd].every(Number.isInteger) &&
+        [pad.position, pad.cursorOffset].every(Number.isInteger) &&
         [pad.scrollOffset, pad.anchorOffset].every(Number.isFinite) &&
         [pad.focusedLineId, pad.anchorLineId].every((id) => id === null || lineIds.includes(id))
     );
