@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     field: { gap: 4 },
     input: { fontSize: TEXT_VARIANTS.body.fontSize },
     outline: { borderRadius: RADIUS.field },
-    contentWithAccessory: { paddingRight: 64 },
+    contentWithAccessory: { marginRight: TOUCH_TARGET },
     accessory: { position: 'absolute', top: 0, right: 2, bottom: 0, justifyContent: 'center' },
 });

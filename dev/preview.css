@@ -29,6 +29,12 @@ body #root {
     user-select: text;
 }
 
+/* A browser scrolls a hidden overflow to reach a focused element, which would shift the pager. */
+#root [data-testid='pad-carousel'],
+#root [data-testid='carousel-content-container'] {
+    overflow: clip;
+}
+
 /* Paper focuses the first item of each menu that it opens. */
 #root [role='menuitem'] {
     outline: none;

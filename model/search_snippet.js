@@ -27,7 +27,7 @@ function findPrefixLength(text, normalizedLength) {
 }
 
 /** Returns the range of the first match in `text`, or an empty range at 0 if there is none. */
-function findMatchRange(text, query) {
+export function findMatchRange(text, query) {
     const normalizedQuery = normalizeQuery(query);
     const index = normalizedQuery === '' ? -1 : normalizeSearchText(text).indexOf(normalizedQuery);
     if (index === -1) {

@@ -18,7 +18,7 @@ export function createPadStore(initialRecord, writeQueue) {
         revision: 0,
         /** Increases each time all lines are replaced. It is 0 until the pad has loaded. */
         loadCount: 0,
-        /** `{lineId}`. Each new object asks the list to bring that line into view. */
+        /** `{lineId, textOffset}`. Each new object asks the list to bring that line into view. */
         scrollRequest: null,
         highlightedLineId: null,
     }));
@@ -61,11 +61,12 @@ export function createPadStore(initialRecord, writeQueue) {
         if (patches.length > 0) commitOperation(createOperation({ patches }));
     }
 
-    function revealLine(lineId) {
+    /** `textOffset` is the part to show of a line that is taller than the list. */
+    function revealLine(lineId, textOffset = 0) {
         const { tree } = getState();
         const parent = getLine(tree, getLine(tree, lineId).parentId);
         if (parent) setCollapsed([parent], false);
-        setState({ scrollRequest: { lineId } });
+        setState({ scrollRequest: { lineId, textOffset } });
     }
 
     function highlightLine(highlightedLineId) {

@@ -1,5 +1,6 @@
 import { listLines } from '../model/line_tree';
 import { createSearchIndex, searchLines } from '../model/search';
+import { findMatchRange } from '../model/search_snippet';
 
 const cacheByPad = new WeakMap();
 
@@ -23,10 +24,10 @@ export function searchPads(notebook, criteria) {
         .filter((group) => group.lines.length > 0);
 }
 
-export function showSearchResult(notebook, line) {
+export function showSearchResult(notebook, line, query) {
     const pad = notebook.getPad(line.padId);
     pad.editor.closeEditor();
     notebook.activatePad(pad.id);
-    pad.revealLine(line.id);
+    pad.revealLine(line.id, findMatchRange(line.text, query).start);
     pad.highlightLine(line.id);
 }

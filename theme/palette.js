@@ -76,7 +76,7 @@ export function createPalette({ accentColor, bgColor }) {
             error: createForeground(isDark ? '#FF8A80' : '#B3261E'),
             border: createForeground(mixColors(text, bgColor, 0.5), CONTROL_CONTRAST),
             disabled: mixColors(text, bgColor, 0.66),
-            divider: mixColors(bgColor, text, 0.1),
+            divider: colord(text).alpha(0.11).toRgbString(),
             guide: mixColors(bgColor, visibleAccent, 0.32),
             grid: mixColors(bgColor, visibleAccent, 0.09),
             rule: mixColors(bgColor, '#8FB9E0', isDark ? 0.25 : 0.62),

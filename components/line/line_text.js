@@ -85,8 +85,8 @@ const createStyles = (theme) =>
             left: -3,
             justifyContent: 'center',
         },
-        text: { ...getLineTextStyle(theme, false), flex: 1 },
-        flaggedText: { ...getLineTextStyle(theme, true), flex: 1 },
+        text: { ...getLineTextStyle(theme, false), flex: 1, minWidth: 0 },
+        flaggedText: { ...getLineTextStyle(theme, true), flex: 1, minWidth: 0 },
         checkedText: { color: theme.colors.mutedText, textDecorationLine: 'line-through' },
         invisible: { opacity: 0 },
     });

@@ -1,8 +1,10 @@
 // Removes the browser's pointer behaviour that a phone does not have.
 const MAX_TAP_DURATION_MS = 250;
+const MAX_TAP_DISTANCE = 12;
 
 const frame = document.getElementById('root');
 let touchStartTime = 0;
+let pointerDownEvent = null;
 
 function isTextInput(element) {
     return element.matches('input, textarea');
@@ -15,6 +17,18 @@ frame.addEventListener(
         if (event.pointerType === 'mouse' && isTextInput(event.target)) {
             event.stopPropagation();
         }
+    },
+    { capture: true },
+);
+
+// A browser also sends a click at the end of a mouse drag. A keyboard's click has a `detail` of 0.
+frame.addEventListener('pointerdown', (event) => (pointerDownEvent = event), { capture: true });
+frame.addEventListener(
+    'click',
+    (event) => {
+        if (event.pointerType !== 'mouse' || event.detail === 0) return;
+        const distance = Math.hypot(event.x - pointerDownEvent.x, event.y - pointerDownEvent.y);
+        if (distance > MAX_TAP_DISTANCE) event.stopPropagation();
     },
     { capture: true },
 );

@@ -31,7 +31,7 @@ export function canIndentLine(tree, lineId) {
 }
 
 /** Makes a top-level line the last subnote of the top-level line above. */
-export function buildIndentLine(context, lineId) {
+function buildIndentLine(context, lineId) {
     const { tree } = context;
     if (!canIndentLine(tree, lineId)) return null;
     const parent = getAdjacentSibling(tree, lineId, -1);

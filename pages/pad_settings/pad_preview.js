@@ -35,6 +35,6 @@ export default function PadPreview({ appearance }) {
 }
 
 const styles = StyleSheet.create({
-    frame: { padding: 4, paddingTop: 2, gap: 2, borderRadius: RADIUS.card },
+    frame: { padding: 4, gap: 4, borderRadius: RADIUS.card },
     title: { paddingHorizontal: 12 },
 });

@@ -25,8 +25,7 @@ const COLOR_FIELDS = [
 
 export default function PadSettingsPage() {
     const navigation = useNavigation();
-    // An app shortcut can change the active pad while this form has unsaved changes.
-    const [pad] = useState(useActivePad());
+    const pad = useActivePad();
     const properties = usePadProperties(pad);
     const isDisabled = properties.readOnly;
     const form = usePadForm(properties);

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { getLine } from '../../model/line_tree';
+import { findVisibleRowIndex } from '../../model/line_tree';
 import { useStyles } from '../../theme/use_theme';
 import EditingBar from './editing_bar';
 import IdleBar from './idle_bar';
@@ -16,12 +16,16 @@ export default function BottomBar({ pad }) {
     const editedLineId = useStore(pad.editor, (state) => (state.isOpen ? state.lineId : null));
     const movingLineId = useStore(pagerStore, (state) => state.movingLineId);
     const isMoving =
-        useStore(pad, ({ tree }) => Boolean(getLine(tree, movingLineId))) && !isReadOnly;
+        useStore(pad, ({ tree }) => findVisibleRowIndex(tree, movingLineId) !== -1) && !isReadOnly;
 
     // The panel must not reopen if its line or its pad comes back.
     useEffect(() => {
         if (!isMoving) pagerStore.setState({ movingLineId: null });
     }, [pagerStore, isMoving]);
+
+    useEffect(() => {
+        pagerStore.setState({ movingLineId: null });
+    }, [pagerStore, editedLineId]);
 
     function renderContent() {
         if (isMoving) return <MovePanel pad={pad} lineId={movingLineId} />;

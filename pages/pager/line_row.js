@@ -25,15 +25,13 @@ export default memo(function LineRow({ pad, lineId }) {
     // FlashList keeps the cell of a deleted line for one more render.
     if (!line) return null;
 
-    function editLine(tapOffset) {
-        pagerStore.setState({ movingLineId: null });
-        pad.editor.openLine(lineId, tapOffset);
-    }
-
     const textButtonProps = {
         delayLongPress: LONG_PRESS_DELAY_MS,
         onLongPress: ({ nativeEvent: { pageX, pageY } }) =>
-            pagerStore.setState({ lineMenu: { lineId, anchor: { x: pageX, y: pageY } } }),
+            pagerStore.setState({
+                lineMenu: { lineId, anchor: { x: pageX, y: pageY } },
+                movingLineId: null,
+            }),
         accessibilityActions: actions.map(({ id, title }) => ({ name: id, label: title })),
         onAccessibilityAction: ({ nativeEvent }) =>
             actions.find(({ id }) => id === nativeEvent.actionName)?.onSelect(),
@@ -46,7 +44,7 @@ export default memo(function LineRow({ pad, lineId }) {
             isHighlighted={isSearchResult || isActionTarget}
             isMarked={isLastFocused && !isEditing}
             textButtonProps={textButtonProps}
-            onEdit={isReadOnly ? undefined : editLine}
+            onEdit={isReadOnly ? undefined : (tapOffset) => pad.editor.openLine(lineId, tapOffset)}
             onToggleChecked={isReadOnly ? undefined : () => pad.actions.toggleChecked(lineId)}
             onToggleCollapsed={() => pad.actions.toggleCollapsed(lineId)}
         />

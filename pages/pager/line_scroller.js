@@ -2,12 +2,20 @@ import { findVisibleRowIndex } from '../../model/line_tree';
 
 const STABLE_FRAME_COUNT = 15;
 const MAX_FRAME_COUNT = 90;
+const MIN_ANCHOR_HEIGHT = 12;
 
-/** The row, or for a row taller than the viewport, the part of it around the cursor. */
-function getTargetRange(layout, viewportHeight, cursorFraction) {
+/** The row, or for a row taller than the viewport, the part of it at `textFraction`. */
+function getTargetRange(layout, viewportHeight, textFraction) {
     const height = layout.height <= viewportHeight ? layout.height : viewportHeight / 2;
-    const top = layout.y + cursorFraction * (layout.height - height);
+    const top = layout.y + textFraction * (layout.height - height);
     return { top: Math.floor(top), bottom: Math.ceil(top + height) };
+}
+
+/** The first visible row, unless only its bottom padding is visible. */
+function findAnchorIndex(list, scrollOffset) {
+    const firstIndex = list.getFirstVisibleIndex();
+    const visibleHeight = list.getLayout(firstIndex + 1)?.y - scrollOffset;
+    return visibleHeight < MIN_ANCHOR_HEIGHT ? firstIndex + 1 : firstIndex;
 }
 
 /** Scrolls a pad's FlashList by line id. */
@@ -17,9 +25,11 @@ export function createLineScroller(pad, listRef) {
 
     const findRowIndex = (lineId) => findVisibleRowIndex(pad.getState().tree, lineId);
 
-    function getCursorFraction(lineId) {
+    /** How far through the line's text the cursor is, or else `textOffset`, from 0 to 1. */
+    function getTextFraction(lineId, textOffset) {
         const input = pad.editor.getState();
-        return input.lineId === lineId ? input.selection.end / Math.max(input.text.length, 1) : 0;
+        const offset = input.isOpen && input.lineId === lineId ? input.selection.end : textOffset;
+        return offset / Math.max(pad.getLine(lineId).text.length, 1);
     }
 
     function stopScrolling() {
@@ -47,6 +57,9 @@ export function createLineScroller(pad, listRef) {
             stableFrameCount = isStable ? stableFrameCount + 1 : 0;
             if (stableFrameCount < STABLE_FRAME_COUNT && frameCount < MAX_FRAME_COUNT) {
                 animationFrame = requestAnimationFrame(correctOffset);
+            } else if (currentOffset > 0) {
+                // An edit can change the first visible line without a scroll event.
+                recordScrollOffset(currentOffset);
             }
         }
 
@@ -55,14 +68,14 @@ export function createLineScroller(pad, listRef) {
     }
 
     /** Scrolls to a nearby line as little as possible, and centres a distant one. */
-    function scrollIntoView(lineId) {
+    function scrollIntoView(lineId, textOffset = 0) {
         let isDistant;
         trackRow(lineId, (layout, currentOffset) => {
             if (viewportHeight === 0) return currentOffset;
             const { top, bottom } = getTargetRange(
                 layout,
                 viewportHeight,
-                getCursorFraction(lineId),
+                getTextFraction(lineId, textOffset),
             );
             const nearestOffset = Math.min(top, Math.max(currentOffset, bottom - viewportHeight));
             isDistant ??= Math.abs(nearestOffset - currentOffset) > viewportHeight;
@@ -75,33 +88,43 @@ export function createLineScroller(pad, listRef) {
         if (isOpen) scrollIntoView(lineId);
     }
 
+    /** Leaves the list alone if the user has scrolled away from the edited line. */
+    function keepEditedLineVisible() {
+        const layout = listRef.current?.getLayout(findRowIndex(pad.editor.getState().lineId));
+        if (!layout) return;
+        const top = layout.y - listRef.current.getAbsoluteLastScrollOffset();
+        if (top < viewportHeight && top + layout.height > 0) showEditedLine();
+    }
+
     function setViewportHeight(height) {
+        if (height < viewportHeight) keepEditedLineVisible();
         viewportHeight = height;
-        showEditedLine();
     }
 
     /** The heights of unmeasured rows are estimates, so the offset is stored relative to a line. */
     function recordScrollOffset(offset) {
+        const list = listRef.current;
+        if (!list) return;
         const scrollOffset = Math.max(offset, 0);
-        const rowIndex = listRef.current?.getFirstVisibleIndex();
+        const rowIndex = findAnchorIndex(list, scrollOffset);
         const anchorLineId = pad.getState().tree.rowIds[rowIndex];
-        const anchorOffset = scrollOffset - listRef.current?.getLayout(rowIndex)?.y;
+        const anchorOffset = scrollOffset - list.getLayout(rowIndex)?.y;
         if (anchorLineId && Number.isFinite(anchorOffset)) {
             pad.updateViewState({ scrollOffset, anchorLineId, anchorOffset });
         }
     }
 
-    /** A scroll request that came first, from an app shortcut, takes precedence. */
-    function restoreAnchor(lineId, anchorOffset) {
-        if (!pad.getState().scrollRequest) trackRow(lineId, (layout) => layout.y + anchorOffset);
+    function scrollToAnchor({ anchorLineId, anchorOffset }) {
+        trackRow(anchorLineId, (layout) => layout.y + Math.min(anchorOffset, layout.height - 1));
     }
 
     return {
         scrollIntoView,
+        scrollToAnchor,
         showEditedLine,
+        keepEditedLineVisible,
         stopScrolling,
         setViewportHeight,
         recordScrollOffset,
-        restoreAnchor,
     };
 }

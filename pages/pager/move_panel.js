@@ -3,7 +3,6 @@ import { useCallback, useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import AppText from '../../components/app_text';
 import ChipButton from '../../components/chip_button';
 import { useBackButton } from '../../components/hooks/use_back_button';
 import IconButton from '../../components/icon_button';
@@ -38,17 +37,21 @@ export default function MovePanel({ pad, lineId }) {
         AccessibilityInfo.announceForAccessibility(announcement);
     }
 
+    // The pads come first: a second tap there lands on the toast's text, not on the bar's Undo.
     return (
         <View style={styles.panel}>
-            <View style={styles.row}>
-                <AppText
-                    role="heading"
-                    variant="label"
-                    maxFontSizeMultiplier={1.5}
-                    style={styles.title}
-                >
-                    Move line
-                </AppText>
+            <View style={styles.targets}>
+                {targetPads.map(({ id, name, icon }) => (
+                    <ChipButton
+                        key={id}
+                        icon={icon}
+                        label={`Move to ${name}`}
+                        variant="outlined"
+                        onPress={() => moveLineToPad(notebook, pad, lineId, notebook.getPad(id))}
+                    />
+                ))}
+            </View>
+            <View style={styles.steps}>
                 <IconButton
                     icon="arrow-up"
                     label="Move up"
@@ -67,25 +70,13 @@ export default function MovePanel({ pad, lineId }) {
                 />
                 <IconButton icon="close" label="Close" onPress={closePanel} />
             </View>
-            <View style={styles.targets}>
-                {targetPads.map(({ id, name, icon }) => (
-                    <ChipButton
-                        key={id}
-                        icon={icon}
-                        label={`Move to ${name}`}
-                        variant="outlined"
-                        onPress={() => moveLineToPad(notebook, pad, lineId, notebook.getPad(id))}
-                    />
-                ))}
-            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    panel: { gap: 4, paddingVertical: 8, paddingLeft: GUTTER, paddingRight: 8 },
-    row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-    title: { flex: 1, paddingLeft: 4 },
-    stepButton: { width: 60 },
+    panel: { gap: 12, paddingVertical: 10, paddingLeft: GUTTER, paddingRight: 8 },
     targets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+    steps: { flexDirection: 'row', gap: 8 },
+    stepButton: { flexGrow: 1 },
 });

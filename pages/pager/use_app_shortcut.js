@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
@@ -11,13 +11,19 @@ export function useAppShortcut(pagerStore) {
     const notebook = useNotebook();
     const padId = useStore(notebook, (state) => (state.isFullyLoaded ? state.shortcutPadId : null));
     const isContentHidden = useStore(notebook.appLock, selectIsContentHidden);
+    const isDue = padId !== null && !isContentHidden;
+    const isFocused = useIsFocused();
 
     useEffect(() => {
-        if (padId === null || isContentHidden) return;
+        if (isDue) navigation.popTo('Pager');
+    }, [navigation, isDue]);
+
+    // A screen with unsaved changes can delay the return to the pager.
+    useEffect(() => {
+        if (!isDue || !isFocused) return;
         notebook.setState({ shortcutPadId: null });
         pagerStore.setState(pagerStore.getInitialState());
-        navigation.popTo('Pager');
         notebook.activatePad(padId);
         notebook.getPad(padId).actions.addLine();
-    }, [navigation, notebook, pagerStore, padId, isContentHidden]);
+    }, [notebook, pagerStore, padId, isDue, isFocused]);
 }

@@ -29,7 +29,7 @@ export default function SearchResults({ groups, query }) {
 
     function openResult(line) {
         Keyboard.dismiss();
-        showSearchResult(notebook, line);
+        showSearchResult(notebook, line, query);
         navigation.popTo('Pager');
     }
 

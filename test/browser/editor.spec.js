@@ -132,3 +132,14 @@ test('the edited line stays in view when the list gets shorter', async ({ page }
 
     await expect(getEditor(page)).toBeInViewport({ ratio: 1 });
 });
+
+test('similar texts inserted right after "Add line" stay on their own lines', async ({ page }) => {
+    await openApp(page);
+
+    for (const text of ['Buy milk', 'Buy eggs', 'Buy eggs too']) {
+        await tapButton(page, 'Add line');
+        await page.keyboard.insertText(text);
+    }
+
+    expect(await readSharedText(page)).toBe('- Buy milk\n- Buy eggs\n- Buy eggs too');
+});

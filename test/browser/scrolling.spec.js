@@ -120,3 +120,15 @@ test('Undo brings the changed line into view', async ({ page }) => {
 
     await expect(getControl(page, 'checkbox', 'Bins')).toBeInViewport({ ratio: 1 });
 });
+
+test('a search match near the end of a very long line comes into view', async ({ page }) => {
+    await openApp(page, { pads: [{ lines: [`${'word '.repeat(1000)}needle`] }] });
+    await tapButton(page, 'Search');
+    await page.getByLabel('Search all pads').fill('needle');
+
+    await page.getByRole('button', { name: /^….*needle$/ }).tap();
+
+    const readRowBottom = () =>
+        page.getByTestId('highlighted-line').evaluate((row) => row.getBoundingClientRect().bottom);
+    await expect.poll(readRowBottom).toBeLessThan(page.viewportSize().height);
+});

@@ -100,7 +100,7 @@ test('undo expands the parent of the changed line and scrolls to it', async () =
     pad.actions.undoEdit();
 
     expect(pad.getState().tree.rowIds).toContain(lineId);
-    expect(pad.getState().scrollRequest).toEqual({ lineId });
+    expect(pad.getState().scrollRequest).toEqual({ lineId, textOffset: 0 });
 });
 
 test('undoing "Add line" moves the editor to the line above', async () => {

@@ -12,7 +12,7 @@ const LONG_PRESS_MS = 800;
  * Sends one touch through the DevTools protocol. Each event has an explicit timestamp, so that the
  * velocity does not depend on the machine's load.
  */
-export async function performTouch(page, { start, end = start, durationMs = 0, holdMs = 0 }) {
+async function performTouch(page, { start, end = start, durationMs = 0, holdMs = 0 }) {
     const session = await page.context().newCDPSession(page);
     const startTime = Date.now();
 

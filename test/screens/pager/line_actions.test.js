@@ -97,6 +97,15 @@ test('"Move…" stays open for repeated steps', async () => {
     expect(await readStoredTexts(device)).toEqual(['Shop', 'Milk', 'Fern', 'Bins']);
 });
 
+test('"Move…" gives way to the editing bar when another line opens', async () => {
+    await launchWithLines();
+    await selectLineAction('Bins', 'Move…');
+
+    await pressButton('Fern');
+
+    expect(screen.getByRole('button', { name: 'Checkbox' })).toBeOnTheScreen();
+});
+
 test('"Move…" does not offer a read-only pad', async () => {
     await launchWithLines({ readOnly: true });
 
