@@ -1,12 +1,14 @@
 import dayjs from 'dayjs';
 
+const NUMBER_FORMAT = new Intl.NumberFormat('en-GB');
+
 /** For example "1 line" and "1,200 lines". */
 export function formatCount(count, singularNoun, pluralNoun = `${singularNoun}s`) {
     return `${formatNumber(count)} ${count === 1 ? singularNoun : pluralNoun}`;
 }
 
 export function formatNumber(count) {
-    return count.toLocaleString('en-GB');
+    return NUMBER_FORMAT.format(count);
 }
 
 /** For example "Important, Notes and Reminder". */

@@ -5,7 +5,14 @@ import {
     pickFile,
     selectMenuItem,
 } from '../../browser/support/user_actions';
-import { openScreen, runControl, runSteps, stallStorage, tapButtons } from './scene_steps';
+import {
+    failMethod,
+    openScreen,
+    runControl,
+    runSteps,
+    stallStorage,
+    tapButtons,
+} from './scene_steps';
 
 const pickSample = (buttonName, fileName) => (page) =>
     pickFile(page, buttonName, getSamplePath(fileName));
@@ -43,6 +50,9 @@ export const DATA_SCENES = {
     backup_delete: { prepare: selectBackupAction('Delete'), isLayoutSensitive: true },
     backup_preview_loading: { prepare: runSteps(openBackups, stallStorage(), tapDailyBackup) },
     backup_preview: { prepare: runSteps(openBackups, tapDailyBackup), isLayoutSensitive: true },
+    backup_preview_failed: {
+        prepare: runSteps(openBackups, failMethod('Worker', 'postMessage'), tapDailyBackup),
+    },
     backup_restore: { prepare: openRestoreDialog },
     backup_restore_pending: {
         prepare: runSteps(openRestoreDialog, stallStorage(), tapButtons('Restore')),
@@ -81,7 +91,21 @@ export const DATA_SCENES = {
             pickSample('Add from a text file', 'task_list.md'),
         ),
     },
+    render_error: {
+        pads: [],
+        prepare: runSteps(tapButtons('Search'), failMethod('String', 'normalize'), (page) =>
+            page.getByLabel('Search all pads').fill('é'),
+        ),
+    },
     recovery_key_missing: { prepare: runControl('deleteKey') },
+    recovery_keystore_unavailable: {
+        prepare: runSteps(
+            runControl('deleteKey'),
+            failMethod('Storage', 'getItem'),
+            tapButtons('Try again'),
+            waitForAlert,
+        ),
+    },
     recovery_start_empty: {
         prepare: runSteps(runControl('deleteKey'), tapButtons('Start with empty pads')),
     },

@@ -28,3 +28,16 @@ export function stallStorage() {
             Worker.prototype.postMessage = () => {};
         });
 }
+
+/** Makes a method of a browser class throw from now on. */
+export function failMethod(className, methodName) {
+    return (page) =>
+        page.evaluate(
+            (target) => {
+                window[target.className].prototype[target.methodName] = () => {
+                    throw new Error(`Injected failure: method=${target.methodName}`);
+                };
+            },
+            { className, methodName },
+        );
+}
