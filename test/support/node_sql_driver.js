@@ -8,6 +8,8 @@ export function createNodeSqlDriver(documentDirectory) {
 
     async function openConnection(relativePath) {
         const database = new Database(resolvePath(relativePath), { cacheStatements: true });
+        // SQLCipher would print each page that a test has corrupted.
+        database.exec('PRAGMA cipher_log_level = NONE');
         return {
             execute: async (sql) => database.exec(sql),
             query: async (sql, parameters = []) => database.prepare(sql).all(parameters),
