@@ -4,8 +4,7 @@ import Button from './button';
 import Dialog from './dialog';
 import DividedList from './divided_list';
 import LinkRow from './link_row';
-import RadioIcon from './radio_icon';
-import SettingRow from './setting_row';
+import RadioRow from './radio_row';
 
 /** A row that opens a single-choice dialog. `options` is a list of `{value, label}`. */
 export default function OptionRow({ label, dialogMessage, options, value, onChange }) {
@@ -13,21 +12,17 @@ export default function OptionRow({ label, dialogMessage, options, value, onChan
     const closeDialog = () => setIsOpen(false);
 
     function renderOption(option) {
-        const isSelected = option.value === value;
         function selectOption() {
             closeDialog();
             onChange(option.value);
         }
         return (
-            <SettingRow
+            <RadioRow
                 key={String(option.value)}
-                role="radio"
-                aria-checked={isSelected}
                 label={option.label}
+                isSelected={option.value === value}
                 onPress={selectOption}
-            >
-                <RadioIcon isSelected={isSelected} />
-            </SettingRow>
+            />
         );
     }
 

@@ -1,5 +1,4 @@
-import { colord } from 'colord';
-
+import { parseHexColor } from '../model/hex_color';
 import { isKnownIcon } from '../model/icons';
 import { sanitizeLineText } from '../model/line_text';
 import { DEFAULT_PADS } from '../model/pads';
@@ -34,11 +33,6 @@ function hasValidParent(line, linesById) {
     return parent !== null && parent.parentId === null;
 }
 
-function normalizeColor(hexColor) {
-    const color = colord(hexColor.startsWith('#') ? hexColor : `#${hexColor}`);
-    return color.toHex().toUpperCase();
-}
-
 function normalizeViewState(pad, linesById) {
     const anchorLine = findLineInPad(linesById, pad.anchorLineId, pad.id);
     const focusedLine = findLineInPad(linesById, pad.focusedLineId, pad.id);
@@ -67,8 +61,8 @@ function parsePads(records, linesById) {
             ...pad,
             name: name.trim() === '' ? defaultPad.name : name,
             icon: isKnownIcon(pad.icon) ? pad.icon : defaultPad.icon,
-            accentColor: normalizeColor(pad.accentColor),
-            bgColor: normalizeColor(pad.bgColor),
+            accentColor: parseHexColor(pad.accentColor),
+            bgColor: parseHexColor(pad.bgColor),
             ...normalizeViewState(pad, linesById),
         };
     });

@@ -1,5 +1,4 @@
-import dayjs from 'dayjs';
-
+import { getDayKey } from '../model/backups';
 import { assertLineCount, assertSaveFileSize } from './limit_checks';
 import { parseContent } from './save_content';
 import { decryptBody, encryptBody, getEncryptedBodyLength } from './save_encryption';
@@ -21,7 +20,7 @@ import { encodeUtf8 } from './utf8';
 
 /** Returns the file name for the local date of `createdAt`. */
 export function getSaveFileName(createdAt) {
-    return `tercet-${dayjs(createdAt).format('YYYY-MM-DD')}.padsave`;
+    return `tercet-${getDayKey(createdAt)}.padsave`;
 }
 
 async function protectSaveFile(saveFile, password, crypto) {

@@ -20,6 +20,12 @@ export function getDayKey(time) {
     return dayjs(time).format('YYYY-MM-DD');
 }
 
+/** The fields of a new `Backup` that are known before its file is written. */
+export function createBackupMetadata({ kind, name, icon }, { clock, crypto }) {
+    const createdAt = clock.getTime();
+    return { id: crypto.createUuid(), kind, name, icon, createdAt, dayKey: getDayKey(createdAt) };
+}
+
 /** Compares calendar days, so that a daylight-saving change does not shift the limit. */
 export function listExpiredBackups(backups, retentionDays, time) {
     if (retentionDays === null) return [];

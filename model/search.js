@@ -1,8 +1,5 @@
 import { normalizeQuery, normalizeSearchText } from './search_text';
 
-export { createSnippet } from './search_snippet';
-export { normalizeSearchText };
-
 /**
  * @typedef {object} SearchIndex
  * @property {Line[]} lines

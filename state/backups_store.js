@@ -1,7 +1,12 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { DAILY_BACKUP, getDayKey, listExpiredBackups } from '../model/backups';
+import {
+    createBackupMetadata,
+    DAILY_BACKUP,
+    getDayKey,
+    listExpiredBackups,
+} from '../model/backups';
 import { cleanUpOnError } from '../storage/connection';
 
 export function createBackupsStore(catalog, notebook) {
@@ -26,12 +31,9 @@ export function createBackupsStore(catalog, notebook) {
         });
     }
 
-    async function writeBackup({ kind, name, icon }, content) {
+    async function writeBackup(description, content) {
         await writeQueue.flushOrThrow();
-        const id = services.crypto.createUuid();
-        const createdAt = services.clock.getTime();
-        const dayKey = getDayKey(createdAt);
-        return catalog.createBackup({ id, kind, name, icon, createdAt, dayKey }, content);
+        return catalog.createBackup(createBackupMetadata(description, services), content);
     }
 
     async function writeDailyBackupIfDue() {

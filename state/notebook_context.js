@@ -35,13 +35,13 @@ export function useAllPadProperties() {
     return useMemo(() => [first, second, third], [first, second, third]);
 }
 
-export function useLineCount() {
+/** The sum of `selectNumber(padState)` over the three pads. */
+export function usePadSum(selectNumber) {
     const { pads } = useNotebook();
-    const selectLineCount = (state) => state.tree.linesById.size;
     return (
-        useStore(pads[0], selectLineCount) +
-        useStore(pads[1], selectLineCount) +
-        useStore(pads[2], selectLineCount)
+        useStore(pads[0], selectNumber) +
+        useStore(pads[1], selectNumber) +
+        useStore(pads[2], selectNumber)
     );
 }
 

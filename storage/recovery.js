@@ -1,4 +1,4 @@
-import { getDayKey, PRERESTORE_BACKUP } from '../model/backups';
+import { createBackupMetadata, PRERESTORE_BACKUP } from '../model/backups';
 import { ErrorCode } from '../model/errors';
 import { PAD_IDS } from '../model/pads';
 import { DEFAULT_SETTINGS } from '../model/settings';
@@ -77,13 +77,7 @@ async function backUpDatabase(services) {
     try {
         const linesByPad = await Promise.all(PAD_IDS.map(noteStore.readLines));
         if (linesByPad.every((lines) => lines.length === 0)) return;
-        const createdAt = services.clock.getTime();
-        await noteStore.backups.createBackup({
-            ...PRERESTORE_BACKUP,
-            id: services.crypto.createUuid(),
-            createdAt,
-            dayKey: getDayKey(createdAt),
-        });
+        await noteStore.backups.createBackup(createBackupMetadata(PRERESTORE_BACKUP, services));
     } finally {
         await noteStore.close();
     }

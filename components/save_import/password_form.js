@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
 import { getErrorMessage } from '../../state/error_messages';
-import Button from '../button';
-import ButtonRow from '../button_row';
+import DialogButtons from '../dialog_buttons';
 import PasswordField from '../password_field';
 
 /** `submission` is a task of `useTask` that takes the password. */
@@ -22,10 +21,12 @@ export default function PasswordForm({ submission, onCancel }) {
                 onChangeText={setPassword}
                 onSubmitEditing={submitPassword}
             />
-            <ButtonRow>
-                <Button label="Cancel" variant="tonal" isDisabled={isPending} onPress={onCancel} />
-                <Button label="Open save" isPending={isPending} onPress={submitPassword} />
-            </ButtonRow>
+            <DialogButtons
+                label="Open save"
+                isPending={isPending}
+                onPress={submitPassword}
+                onCancel={onCancel}
+            />
         </>
     );
 }

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import Button from '../../components/button';
-import ButtonRow from '../../components/button_row';
+import DialogButtons from '../../components/dialog_buttons';
 import ErrorText from '../../components/error_text';
 import IconPicker from '../../components/icon_picker';
 import NameField from '../../components/name_field';
@@ -41,10 +40,12 @@ export default function BackupForm({
             />
             <IconPicker value={icon} onChange={setIcon} />
             <ErrorText message={error && getErrorMessage(error, 'Could not save the backup')} />
-            <ButtonRow>
-                <Button label="Cancel" variant="tonal" isDisabled={isPending} onPress={onCancel} />
-                <Button label={submitLabel} isPending={isPending} onPress={submitForm} />
-            </ButtonRow>
+            <DialogButtons
+                label={submitLabel}
+                isPending={isPending}
+                onPress={submitForm}
+                onCancel={onCancel}
+            />
         </>
     );
 }

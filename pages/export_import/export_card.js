@@ -11,13 +11,13 @@ import SwitchRow from '../../components/switch_row';
 import { formatCount } from '../../model/display_text';
 import { getConfirmationError, getPasswordError } from '../../model/form_rules';
 import { MIN_PASSWORD_LENGTH } from '../../model/limits';
-import { useLineCount, useNotebook } from '../../state/notebook_context';
+import { useNotebook, usePadSum } from '../../state/notebook_context';
 import { exportToFile, exportToShareSheet } from '../../state/workflows/export_save';
 import UnencryptedNotice from './unencrypted_notice';
 
 export default function ExportCard() {
     const notebook = useNotebook();
-    const lineCount = useLineCount();
+    const lineCount = usePadSum((state) => state.tree.linesById.size);
     const confirmationRef = useRef(null);
     const [isProtected, setIsProtected] = useState(true);
     const [password, setPassword] = useState('');

@@ -1,14 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 
-import Button from '../../components/button';
-import ButtonRow from '../../components/button_row';
+import DialogButtons from '../../components/dialog_buttons';
 import Caption from '../../components/caption';
 import Dialog from '../../components/dialog';
 import ErrorText from '../../components/error_text';
 import { useTask } from '../../components/hooks/use_task';
 import DraftLines from '../../components/line/draft_lines';
 import { formatCount } from '../../model/display_text';
-import { createSnippet } from '../../model/search';
+import { createSnippet } from '../../model/search_snippet';
 import { useNotebook, usePadProperties } from '../../state/notebook_context';
 import PadSelector from './pad_selector';
 
@@ -46,20 +45,13 @@ export default function TextPreviewDialog({ fileName, drafts, pad, onChangePad, 
             <Caption>They go at the end of:</Caption>
             <PadSelector value={pad.id} onChange={onChangePad} />
             <ErrorText message={readOnly ? `${name} is read-only. Choose another pad.` : null} />
-            <ButtonRow>
-                <Button
-                    label="Cancel"
-                    variant="tonal"
-                    isDisabled={appending.isPending}
-                    onPress={onClose}
-                />
-                <Button
-                    label="Add lines"
-                    isDisabled={readOnly}
-                    isPending={appending.isPending}
-                    onPress={appending.run}
-                />
-            </ButtonRow>
+            <DialogButtons
+                label="Add lines"
+                isDisabled={readOnly}
+                isPending={appending.isPending}
+                onPress={appending.run}
+                onCancel={onClose}
+            />
         </Dialog>
     );
 }

@@ -26,12 +26,7 @@ export default function LaunchGate({ children }) {
     const theme = useSystemTheme();
 
     if (!(hasFonts || fontError) || !(notebook || error)) {
-        return (
-            <View
-                testID="launch-placeholder"
-                style={{ flex: 1, backgroundColor: theme.colors.header }}
-            />
-        );
+        return <View style={{ flex: 1, backgroundColor: theme.colors.header }} />;
     }
     const renderFallback = ({ resetErrorBoundary }) => (
         <ThemedRoot theme={theme}>

@@ -5,7 +5,7 @@ import ErrorText from '../../components/error_text';
 import Icon from '../../components/icon';
 import TextField from '../../components/text_field';
 import Touchable from '../../components/touchable';
-import { parseHexColor } from '../../theme/hex_color';
+import { parseHexColor } from '../../model/hex_color';
 import { MIN_TOUCH_TARGET, RADIUS } from '../../theme/metrics';
 import { getContrastColor } from '../../theme/palette';
 import { useStyles } from '../../theme/use_theme';

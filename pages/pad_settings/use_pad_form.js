@@ -4,7 +4,7 @@ import { getNameError, sanitizeName } from '../../model/form_rules';
 import { MAX_PAD_NAME_LENGTH } from '../../model/limits';
 import { THEME_COLORS } from '../../model/pads';
 import { useNotebook } from '../../state/notebook_context';
-import { parseHexColor } from '../../theme/hex_color';
+import { parseHexColor } from '../../model/hex_color';
 
 /** `values` holds what the user typed. `appearance` is its parsed form, for the preview and Save. */
 export function usePadForm({ name, icon, theme, accentColor, bgColor }) {

@@ -37,7 +37,7 @@ export default function MovePanel({ pad, lineId }) {
         AccessibilityInfo.announceForAccessibility(announcement);
     }
 
-    // The pads come first: a second tap there lands on the toast's text, not on the bar's Undo.
+    // The pads come first: in the lower row, a double tap would hit the bar's Undo.
     return (
         <View style={styles.panel}>
             <View style={styles.targets}>

@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import Button from '../../components/button';
-import ButtonRow from '../../components/button_row';
+import DialogButtons from '../../components/dialog_buttons';
 import Caption from '../../components/caption';
 import Dialog from '../../components/dialog';
 import DividedList from '../../components/divided_list';
-import RadioIcon from '../../components/radio_icon';
-import SettingRow from '../../components/setting_row';
+import RadioRow from '../../components/radio_row';
 import { formatBackupDetails } from '../../model/display_text';
 import { useServices } from '../../state/services_context';
 
@@ -19,28 +17,23 @@ export default function RecoveryBackupDialog({ backups, notice, isPending, onRes
             <ScrollView nestedScrollEnabled style={styles.list}>
                 <DividedList role="radiogroup">
                     {backups.map((backup) => (
-                        <SettingRow
+                        <RadioRow
                             key={backup.id}
-                            role="radio"
-                            aria-checked={backup === selectedBackup}
                             label={backup.name}
                             description={formatBackupDetails(backup, clock.getTime())}
+                            isSelected={backup === selectedBackup}
                             onPress={() => setSelectedBackup(backup)}
-                        >
-                            <RadioIcon isSelected={backup === selectedBackup} />
-                        </SettingRow>
+                        />
                     ))}
                 </DividedList>
             </ScrollView>
             <Caption>{notice}</Caption>
-            <ButtonRow>
-                <Button label="Cancel" variant="tonal" isDisabled={isPending} onPress={onCancel} />
-                <Button
-                    label="Restore"
-                    isPending={isPending}
-                    onPress={() => onRestore(selectedBackup)}
-                />
-            </ButtonRow>
+            <DialogButtons
+                label="Restore"
+                isPending={isPending}
+                onPress={() => onRestore(selectedBackup)}
+                onCancel={onCancel}
+            />
         </Dialog>
     );
 }

@@ -6,7 +6,7 @@ import Icon from '../../components/icon';
 import Touchable from '../../components/touchable';
 import { getLineLabel } from '../../model/display_text';
 import { isLineChecked } from '../../model/lines';
-import { createSnippet } from '../../model/search';
+import { createSnippet } from '../../model/search_snippet';
 import { TOUCH_TARGET } from '../../theme/metrics';
 import { useStyles } from '../../theme/use_theme';
 

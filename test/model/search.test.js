@@ -1,4 +1,5 @@
-import { createSearchIndex, normalizeSearchText, searchLines } from '../../model/search';
+import { createSearchIndex, searchLines } from '../../model/search';
+import { normalizeSearchText } from '../../model/search_text';
 
 function createLine(text, fields) {
     return { text, hasCheckbox: false, checked: false, flagged: false, ...fields };

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { createSnippet, normalizeSearchText } from '../../model/search';
+import { createSnippet } from '../../model/search_snippet';
+import { normalizeSearchText } from '../../model/search_text';
 
 const FAMILY_EMOJI = '👨‍👩‍👧‍👦';
 

@@ -27,12 +27,3 @@ export function recordSqlCalls(device) {
     interceptSqlCalls(device, ({ sql }) => statements.push(sql));
     return statements;
 }
-
-/** Returns a switch. While its `isFull` is true, each COMMIT fails with SQLite's disk-full error. */
-export function createDiskFullSwitch(device) {
-    const disk = { isFull: false };
-    interceptSqlCalls(device, ({ sql }) => {
-        if (disk.isFull && sql === 'COMMIT') throw new Error('database or disk is full');
-    });
-    return disk;
-}

@@ -2,8 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
 
 import { createNumberedLines } from '../../support/numbered_lines';
-import { createDiskFullSwitch } from '../../support/sql_interceptor';
-import { createTemporaryDevice } from '../../support/temporary_device';
+import {
+    clearSqlFailure,
+    createControlledDevice,
+    simulateFullDisk,
+} from '../support/device_actions';
 import { launchApp, restartApp } from '../support/launch_app';
 import { scrollList } from '../support/line_list';
 import { readStoredTexts } from '../support/stored_lines';
@@ -68,13 +71,11 @@ test('a touch inside the editor turns off the swipe between pads', async () => {
 
 describe('when storage is full', () => {
     async function typeOnFullDisk() {
-        const device = createTemporaryDevice();
-        const disk = createDiskFullSwitch(device);
-        await launchApp({ device });
-        disk.isFull = true;
+        const device = await launchApp({ device: createControlledDevice() });
+        simulateFullDisk(device);
         await pressButton('Add line');
         await fillField('Line text', 'Book the dentist');
-        return { device, disk };
+        return device;
     }
 
     test('a toast says so, and the text stays in the editor', async () => {
@@ -85,8 +86,8 @@ describe('when storage is full', () => {
     });
 
     test('"Try again" saves the text and closes the toast', async () => {
-        const { device, disk } = await typeOnFullDisk();
-        disk.isFull = false;
+        const device = await typeOnFullDisk();
+        clearSqlFailure(device);
 
         await pressButton('Try again');
 

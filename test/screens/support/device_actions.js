@@ -5,6 +5,7 @@ import path from 'node:path';
 import { act } from '@testing-library/react-native';
 import { BackHandler, Dimensions } from 'react-native';
 
+import { resolveDevicePath } from '../../support/device_files';
 import { readSampleText } from '../../support/picked_files';
 import { interceptSqlCalls } from '../../support/sql_interceptor';
 import { createTemporaryDevice } from '../../support/temporary_device';
@@ -64,10 +65,6 @@ export function suspendSqlCalls(device) {
 export function pickFile(device, buttonName, fileName, data = readSampleText(fileName)) {
     device.fileToPick = { name: fileName, bytes: Buffer.from(data) };
     return pressButton(buttonName);
-}
-
-export function resolveDevicePath(device, relativePath) {
-    return path.join(device.documentDirectory, relativePath);
 }
 
 /** The absolute paths of the `.db` files in `directory` and below it. */

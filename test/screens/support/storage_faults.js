@@ -2,7 +2,8 @@ import fs from 'node:fs';
 
 import { runWithConnection } from '../../../storage/connection';
 import { DATABASE_PATH } from '../../../storage/database_files';
-import { createControlledDevice, resolveDevicePath } from './device_actions';
+import { resolveDevicePath } from '../../support/device_files';
+import { createControlledDevice } from './device_actions';
 import { closeApp, launchApp } from './launch_app';
 
 export function failKeystore(device) {

@@ -1,4 +1,4 @@
-import { parseHexColor } from '../../theme/hex_color';
+import { parseHexColor } from '../../model/hex_color';
 
 test.each(['#abc', 'abc', 'AABBCC', '#AaBbCc', '  #aabbcc ', '# aa bb cc'])(
     'parseHexColor reads %j',
