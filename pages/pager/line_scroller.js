@@ -22,6 +22,7 @@ function findAnchorIndex(list, scrollOffset) {
 export function createLineScroller(pad, listRef) {
     let viewportHeight = 0;
     let animationFrame = null;
+    let targetAnchor = null;
 
     const findRowIndex = (lineId) => findVisibleRowIndex(pad.getState().tree, lineId);
 
@@ -34,6 +35,7 @@ export function createLineScroller(pad, listRef) {
 
     function stopScrolling() {
         cancelAnimationFrame(animationFrame);
+        targetAnchor = null;
     }
 
     /**
@@ -47,7 +49,10 @@ export function createLineScroller(pad, listRef) {
         function correctOffset() {
             const list = listRef.current;
             const layout = list?.getLayout(findRowIndex(lineId));
-            if (!layout) return;
+            if (!layout) {
+                stopScrolling();
+                return;
+            }
             const currentOffset = list.getAbsoluteLastScrollOffset();
             const offset = Math.max(getOffset(layout, currentOffset), 0);
             const isStable = Math.abs(offset - currentOffset) < 1;
@@ -57,9 +62,10 @@ export function createLineScroller(pad, listRef) {
             stableFrameCount = isStable ? stableFrameCount + 1 : 0;
             if (stableFrameCount < STABLE_FRAME_COUNT && frameCount < MAX_FRAME_COUNT) {
                 animationFrame = requestAnimationFrame(correctOffset);
-            } else if (currentOffset > 0) {
+            } else {
+                stopScrolling();
                 // An edit can change the first visible line without a scroll event.
-                recordScrollOffset(currentOffset);
+                if (currentOffset > 0) recordScrollOffset(currentOffset);
             }
         }
 
@@ -101,14 +107,21 @@ export function createLineScroller(pad, listRef) {
         viewportHeight = height;
     }
 
+    function measureAnchor(list, scrollOffset) {
+        const rowIndex = findAnchorIndex(list, scrollOffset);
+        return {
+            anchorLineId: pad.getState().tree.rowIds[rowIndex],
+            anchorOffset: scrollOffset - list.getLayout(rowIndex)?.y,
+        };
+    }
+
     /** The heights of unmeasured rows are estimates, so the offset is stored relative to a line. */
     function recordScrollOffset(offset) {
         const list = listRef.current;
         if (!list) return;
         const scrollOffset = Math.max(offset, 0);
-        const rowIndex = findAnchorIndex(list, scrollOffset);
-        const anchorLineId = pad.getState().tree.rowIds[rowIndex];
-        const anchorOffset = scrollOffset - list.getLayout(rowIndex)?.y;
+        // During `scrollToAnchor`, an intermediate offset would measure a different line.
+        const { anchorLineId, anchorOffset } = targetAnchor ?? measureAnchor(list, scrollOffset);
         if (anchorLineId && Number.isFinite(anchorOffset)) {
             pad.updateViewState({ scrollOffset, anchorLineId, anchorOffset });
         }
@@ -116,6 +129,7 @@ export function createLineScroller(pad, listRef) {
 
     function scrollToAnchor({ anchorLineId, anchorOffset }) {
         trackRow(anchorLineId, (layout) => layout.y + Math.min(anchorOffset, layout.height - 1));
+        targetAnchor = { anchorLineId, anchorOffset };
     }
 
     return {
